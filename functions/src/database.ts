@@ -1,0 +1,31 @@
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+
+import type {
+  AccountAddressRecord,
+  NotificationRecord,
+  PrivateStateRecord,
+  UserRecord,
+} from '../../src/domain/accountRecords';
+import type { PlanEntitlement } from '../../src/domain/plans';
+import type { DocumentRecord, ItemRecord, VaultRecord } from '../../src/domain/records';
+import type { ShareGrant, ShareRecord } from '../../src/domain/shareRecords';
+
+/** The typed collections. `firestore.rules` denies clients whatever it does not name. */
+export function getCollections(firestore: Firestore) {
+  function getCollection<Stored extends object>(name: string) {
+    return firestore.collection(name) as CollectionReference<Stored, Stored>;
+  }
+  return {
+    users: getCollection<UserRecord>('users'),
+    accountAddresses: getCollection<AccountAddressRecord>('accountAddresses'),
+    privateStates: getCollection<PrivateStateRecord>('privateStates'),
+    entitlements: getCollection<PlanEntitlement>('entitlements'),
+    syncSignals: getCollection<{ sequence: number }>('syncSignals'),
+    notifications: getCollection<NotificationRecord>('notifications'),
+    vaults: getCollection<VaultRecord>('vaults'),
+    items: getCollection<ItemRecord>('items'),
+    documents: getCollection<DocumentRecord>('documents'),
+    shares: getCollection<ShareRecord>('shares'),
+    shareGrants: getCollection<ShareGrant>('shareGrants'),
+  };
+}

@@ -1,0 +1,91 @@
+import type { Base64, Timestamp } from './primitives';
+import type { RecordType } from './records';
+
+export type ShareScope = 'items' | 'full_vault';
+export type SharePermission = 'view' | 'edit';
+export type ShareState = 'pending' | 'active' | 'declined' | 'revoked';
+export type AccessDelayDays = 7 | 14 | 30;
+
+/** What the owner chose to share. */
+export interface ShareTerms {
+  scope: ShareScope;
+  /** Both lists are empty when `scope` is `full_vault`. */
+  item_ids: string[];
+  document_ids: string[];
+  permission: SharePermission;
+  /** Not null for a share that opens only in an emergency. */
+  access_delay_days: AccessDelayDays | null;
+}
+
+export interface PeerIdentity {
+  user_id: string;
+  name: string;
+  public_key: Base64;
+}
+
+/** `shares/{id}`. Only the server writes it. */
+export interface ShareRecord extends ShareTerms {
+  id: string;
+  vault_id: string;
+  state: ShareState;
+  owner_name: string;
+  owner_email: string;
+  owner_public_key: Base64;
+  owner_superseded_at: Timestamp | null;
+  grantee_email: string;
+  /** Null until acceptance, so that an invitation does not reveal whether an account exists. */
+  grantee_id: string | null;
+  grantee_name: string | null;
+  grantee_public_key: Base64 | null;
+  /** A newer account on `grantee_email`. It gets nothing until the owner renews the share. */
+  replacement_grantee: PeerIdentity | null;
+  /** A `SharePolicy` that the owner encrypted for the owner. */
+  owner_policy: Base64;
+  policy_version: number;
+  /** Increments when a grant is removed, which makes the grantee's devices take a snapshot. */
+  access_version: number;
+  keys_delivered_at: Timestamp | null;
+  access_requested_at: Timestamp | null;
+  /** When an emergency share becomes readable. Null unless requested or approved. */
+  access_opens_at: Timestamp | null;
+  created_at: Timestamp;
+  responded_at: Timestamp | null;
+  ended_at: Timestamp | null;
+  ended_by: 'owner' | 'grantee' | null;
+}
+
+/** `shareGrants/{share_id}_{record_id}`. No client can read or write it. */
+export interface ShareGrant {
+  share_id: string;
+  vault_id: string;
+  record_type: RecordType;
+  record_id: string;
+  key_version: number;
+  wrapped_key_for_grantee: Base64;
+}
+
+/** True when the server serves the share's records and keys to its grantee. */
+export function isShareReadable(share: ShareRecord, now: Timestamp): boolean {
+  if (share.state !== 'active') {
+    return false;
+  }
+  if (share.access_delay_days === null) {
+    return true;
+  }
+  return share.access_opens_at !== null && share.access_opens_at <= now;
+}
+
+export function isItemInScope(terms: ShareTerms, itemId: string): boolean {
+  return terms.scope === 'full_vault' || terms.item_ids.includes(itemId);
+}
+
+export function isDocumentInScope(
+  terms: ShareTerms,
+  document: { id: string; item_ids: string[] },
+): boolean {
+  return (
+    terms.scope === 'full_vault' ||
+    terms.document_ids.includes(document.id) ||
+    document.item_ids.some(itemId => terms.item_ids.includes(itemId))
+  );
+}

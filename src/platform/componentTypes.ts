@@ -1,0 +1,44 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+import type { PickResult } from './fileTypes';
+
+export interface DatePickerProps {
+  /** `YYYY-MM-DD`, or null to start on today. The picker is open while it is mounted. */
+  value: string | null;
+  onSelect(value: string): void;
+  onDismiss(): void;
+}
+
+export interface CameraCaptureProps {
+  /** The camera is open while it is mounted. It calls this once, after confirm or cancel. */
+  onFinish(result: PickResult): void;
+}
+
+export interface PdfViewerProps {
+  uri: string;
+  password: string | null;
+  /** 1 fits the page's width. */
+  zoom: number;
+  onPageChange(pageNumber: number, pageCount: number): void;
+  onError(cause: 'password_required' | 'damaged'): void;
+}
+
+export interface FileDropZoneProps extends PropsWithChildren {
+  onDrop(result: PickResult): void;
+  onDragChange(isDragging: boolean): void;
+}
+
+/** Views that differ between the phone and the browser. */
+export interface PlatformComponents {
+  /** Wraps the whole app in the providers that the platform's libraries need. */
+  RootProvider: ComponentType<PropsWithChildren>;
+  /** Keeps the focused field above the keyboard. */
+  FormScrollView: ComponentType<ScrollViewProps>;
+  /** Keeps a footer or a sheet above the keyboard. */
+  KeyboardStickyView: ComponentType<PropsWithChildren>;
+  DatePicker: ComponentType<DatePickerProps>;
+  CameraCapture: ComponentType<CameraCaptureProps>;
+  PdfViewer: ComponentType<PdfViewerProps>;
+  FileDropZone: ComponentType<FileDropZoneProps>;
+}
