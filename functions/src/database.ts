@@ -20,6 +20,7 @@ export function getCollections(firestore: Firestore) {
     accountAddresses: getCollection<AccountAddressRecord>('accountAddresses'),
     privateStates: getCollection<PrivateStateRecord>('privateStates'),
     entitlements: getCollection<PlanEntitlement>('entitlements'),
+    trialMarkers: getCollection<Record<string, never>>('trialMarkers'),
     syncSignals: getCollection<{ sequence: number }>('syncSignals'),
     notifications: getCollection<NotificationRecord>('notifications'),
     vaults: getCollection<VaultRecord>('vaults'),

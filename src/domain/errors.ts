@@ -28,6 +28,11 @@ export const ERROR_CODES = [
   // Sharing
   // Documents
   // Billing
+  'trial_unavailable',
+  'store_unavailable',
+  'purchase_cancelled',
+  'purchase_refused',
+  'purchase_not_found',
   // Backup
   'unknown',
 ] as const;

@@ -7,6 +7,8 @@ export const PLAN_LIMITS: Record<Plan, { assetCount: number; shareCount: number 
   premium: { assetCount: 50, shareCount: 10 },
 };
 
+export const TRIAL_DAYS = 7;
+
 /** `entitlements/{user_id}`. Only the server writes it. */
 export interface PlanEntitlement {
   user_id: string;
@@ -15,6 +17,16 @@ export interface PlanEntitlement {
   /** End of premium access, whether it came from the trial or from a purchase. */
   expires_at: Timestamp | null;
   source: 'none' | 'trial' | 'store';
+  /** Present while `source` is `store`. One purchase serves one account at a time. */
+  purchase_id?: string;
+}
+
+export interface BillingStatus extends Pick<
+  PlanEntitlement,
+  'plan' | 'trial_ends_at' | 'expires_at'
+> {
+  /** False once the address has had its trial, on this account or an earlier one. */
+  can_start_trial: boolean;
 }
 
 export function getEffectivePlan(entitlement: PlanEntitlement, now: Timestamp): Plan {

@@ -1,7 +1,5 @@
-import type { PlanEntitlement } from '../../domain/plans';
+import type { BillingStatus } from '../../domain/plans';
 import type { Unsubscribe } from '../../platform/types';
-
-export type BillingStatus = Pick<PlanEntitlement, 'plan' | 'trial_ends_at' | 'expires_at'>;
 
 export interface SubscriptionOffer {
   /** Formatted by the store, in the buyer's currency. */
@@ -18,4 +16,13 @@ export interface BillingService {
   subscribe(): Promise<BillingStatus>;
   restore(): Promise<BillingStatus>;
   addStatusListener(listener: (status: BillingStatus) => void): Unsubscribe;
+}
+
+/** A store's billing library. It yields receipts, which count only once the server verifies them. */
+export interface StoreClient {
+  getOffer(): Promise<SubscriptionOffer>;
+  /** Resolves to the receipt, or to null if the buyer cancels. */
+  purchaseSubscription(): Promise<string | null>;
+  /** The receipt of the store account's latest subscription, or null if it has none. */
+  getLatestReceipt(): Promise<string | null>;
 }
