@@ -1,0 +1,36 @@
+// The legacy build carries the polyfills that browsers more than a few months old need.
+import { getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+GlobalWorkerOptions.workerSrc = new URL(
+  'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  import.meta.url,
+).href;
+
+/** The decoders that scanned pages need, and the two standard fonts that systems lack. */
+const ASSET_URLS: Record<string, URL> = {
+  'jbig2.wasm': new URL('pdfjs-dist/wasm/jbig2.wasm', import.meta.url),
+  'openjpeg.wasm': new URL('pdfjs-dist/wasm/openjpeg.wasm', import.meta.url),
+  'FoxitDingbats.pfb': new URL('pdfjs-dist/standard_fonts/FoxitDingbats.pfb', import.meta.url),
+  'FoxitSymbol.pfb': new URL('pdfjs-dist/standard_fonts/FoxitSymbol.pfb', import.meta.url),
+};
+
+/** Serves pdf.js its assets from the bundler's hashed URLs, on the app's own origin. */
+class BundledAssetFactory {
+  async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    const url = ASSET_URLS[filename];
+    if (url === undefined) {
+      throw new Error(`The pdf.js asset ${filename} is not bundled`);
+    }
+    const response = await fetch(url);
+    return new Uint8Array(await response.arrayBuffer());
+  }
+}
+
+export function loadPdf(uri: string, password: string | null) {
+  return getDocument({
+    url: uri,
+    password: password ?? undefined,
+    BinaryDataFactory: BundledAssetFactory,
+    isEvalSupported: false,
+  });
+}
