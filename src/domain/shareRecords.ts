@@ -1,5 +1,5 @@
 import type { Base64, Timestamp } from './primitives';
-import type { RecordType } from './records';
+import type { EncryptedRecord, RecordType } from './records';
 
 export type ShareScope = 'items' | 'full_vault';
 export type SharePermission = 'view' | 'edit';
@@ -64,6 +64,41 @@ export interface ShareGrant {
   wrapped_key_for_grantee: Base64;
 }
 
+/** `shares/{share_id}/events/{id}`. Only the server reads and writes it. */
+export interface ShareEvent {
+  id: string;
+  type:
+    | 'invited'
+    | 'accepted'
+    | 'declined'
+    | 'keys_delivered'
+    | 'changed'
+    | 'renewed'
+    | 'revoked'
+    | 'left'
+    | 'item_edited'
+    | 'access_requested'
+    | 'access_approved'
+    | 'access_declined'
+    | 'access_closed';
+  actor_id: string;
+  item_id: string | null;
+  created_at: Timestamp;
+}
+
+/** The fields of an item or document that decide who gets it. Only a document has `item_ids`. */
+export type ShareableRecord = Pick<
+  EncryptedRecord,
+  'id' | 'vault_id' | 'deleted_at' | 'granted_share_ids'
+> & { item_ids?: string[] };
+
+/** The states that count toward the plan's share limit. */
+export const OPEN_SHARE_STATES: readonly ShareState[] = ['pending', 'active'];
+
+export function isShareOpen(share: Pick<ShareRecord, 'state'>): boolean {
+  return OPEN_SHARE_STATES.includes(share.state);
+}
+
 /** True when the server serves the share's records and keys to its grantee. */
 export function isShareReadable(share: ShareRecord, now: Timestamp): boolean {
   if (share.state !== 'active') {
@@ -87,5 +122,26 @@ export function isDocumentInScope(
     terms.scope === 'full_vault' ||
     terms.document_ids.includes(document.id) ||
     document.item_ids.some(itemId => terms.item_ids.includes(itemId))
+  );
+}
+
+export function isRecordInScope(terms: ShareTerms, record: ShareableRecord): boolean {
+  if (record.deleted_at !== null) {
+    return false;
+  }
+  return record.item_ids === undefined
+    ? isItemInScope(terms, record.id)
+    : isDocumentInScope(terms, { id: record.id, item_ids: record.item_ids });
+}
+
+/**
+ * True when `share` has a valid grant for `record`. Grants are deleted in batches after a share
+ * ends or narrows, so `granted_share_ids` alone does not decide it.
+ */
+export function isRecordGranted(share: ShareRecord, record: ShareableRecord): boolean {
+  return (
+    share.state === 'active' &&
+    record.granted_share_ids.includes(share.id) &&
+    isRecordInScope(share, record)
   );
 }

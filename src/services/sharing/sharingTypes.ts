@@ -1,5 +1,4 @@
-import type { Timestamp } from '../../domain/primitives';
-import type { ShareRecord, ShareTerms } from '../../domain/shareRecords';
+import type { ShareEvent, ShareRecord, ShareTerms } from '../../domain/shareRecords';
 import type { ObservableState } from '../observableState';
 
 export type ShareStatus =
@@ -34,27 +33,6 @@ export interface ShareView {
 export interface SharingState {
   outgoingShares: ShareView[];
   incomingShares: ShareView[];
-}
-
-export interface ShareEvent {
-  id: string;
-  type:
-    | 'invited'
-    | 'accepted'
-    | 'declined'
-    | 'keys_delivered'
-    | 'changed'
-    | 'renewed'
-    | 'revoked'
-    | 'left'
-    | 'item_edited'
-    | 'access_requested'
-    | 'access_approved'
-    | 'access_declined'
-    | 'access_closed';
-  actor_id: string;
-  item_id: string | null;
-  created_at: Timestamp;
 }
 
 /** Every action needs a connection, and resolves once `state` shows its result. */

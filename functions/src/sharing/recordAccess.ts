@@ -1,0 +1,47 @@
+import type { Timestamp } from '../../../src/domain/primitives';
+import {
+  isRecordGranted,
+  isShareReadable,
+  type ShareableRecord,
+  type ShareRecord,
+} from '../../../src/domain/shareRecords';
+
+export type RecordRole = 'owner' | 'editor' | 'viewer';
+
+/** The shares whose grantee can read `record` at `now`. A closed emergency share is not one. */
+export function getHoldingShares(
+  shares: ShareRecord[],
+  record: ShareableRecord,
+  now: Timestamp,
+): ShareRecord[] {
+  return shares.filter(share => isShareReadable(share, now) && isRecordGranted(share, record));
+}
+
+/** The owner and every grantee who can read `record` at `now`. */
+export function getHolderIds(
+  shares: ShareRecord[],
+  record: ShareableRecord,
+  now: Timestamp,
+): string[] {
+  const granteeIds = getHoldingShares(shares, record, now).flatMap(share => share.grantee_id ?? []);
+  return [record.vault_id, ...granteeIds];
+}
+
+/** Null when `userId` cannot read `record` at `now`. */
+export function getRecordRole(
+  userId: string,
+  shares: ShareRecord[],
+  record: ShareableRecord,
+  now: Timestamp,
+): RecordRole | null {
+  if (record.vault_id === userId) {
+    return 'owner';
+  }
+  const share = getHoldingShares(shares, record, now).find(
+    candidate => candidate.grantee_id === userId,
+  );
+  if (share === undefined) {
+    return null;
+  }
+  return share.permission === 'edit' ? 'editor' : 'viewer';
+}
