@@ -4,6 +4,9 @@ import type { NotificationRecord } from '../domain/accountRecords';
 import type { Operation } from '../domain/operations/defineOperation';
 import type { Unsubscribe } from '../platform/types';
 
+/** How many notifications `subscribeToNotifications` delivers. */
+export const MAX_NOTIFICATION_COUNT = 200;
+
 /** Everything that services ask of Firebase. Each method rejects only with an `AppError`. */
 export interface ServerApi {
   /** Rejects with `timeout` after `REQUEST_TIMEOUT_MS`; the server may still apply the call. */

@@ -1,0 +1,84 @@
+import { initializeApp } from 'firebase/app';
+import {
+  connectAuthEmulator,
+  initializeAuth,
+  type Persistence,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
+import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+
+import { convertToJsonValue, FUNCTIONS_REGION } from '../domain/operations/transport';
+import type { EmulatorAddresses, FirebaseConfig } from './firebaseConfig';
+import type { FirestoreApi } from './firestoreApi';
+import { runRequest } from './runRequest';
+import type { ServerApi } from './serverApi';
+import { subscribeWithRetry } from './subscribeWithRetry';
+
+export interface FirebaseApiOptions {
+  config: FirebaseConfig;
+  /** Where the session is kept between launches. */
+  persistence: Persistence;
+  emulators?: EmulatorAddresses;
+  /** Distinguishes several clients in one process. */
+  appName?: string;
+}
+
+export function createFirebaseApi(options: FirebaseApiOptions): ServerApi {
+  const { config, persistence, emulators, appName } = options;
+  const app = initializeApp(config, { name: appName });
+  const auth = initializeAuth(app, { persistence });
+  const functions = getFunctions(app, FUNCTIONS_REGION);
+  if (emulators !== undefined) {
+    const { host, ports } = emulators;
+    connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+    connectFunctionsEmulator(functions, host, ports.functions);
+  }
+
+  // The Firestore SDK is large and is not needed before the first unlock.
+  let firestoreApi: FirestoreApi | undefined;
+  async function loadFirestoreApi(): Promise<FirestoreApi> {
+    const { createFirestoreApi } = await import('./firestoreApi');
+    firestoreApi ??= createFirestoreApi(app, emulators);
+    return firestoreApi;
+  }
+
+  return {
+    callOperation: (operation, input) =>
+      runRequest(async () => {
+        type Output = Required<typeof operation>['outputType'];
+        const sendRequest = httpsCallable<unknown, Output>(functions, 'callOperation');
+        const reply = await sendRequest({ name: operation.name, input: convertToJsonValue(input) });
+        return reply.data;
+      }),
+
+    async signInWithToken(customToken) {
+      await runRequest(() => signInWithCustomToken(auth, customToken));
+    },
+
+    signOut: () => runRequest(() => signOut(auth)),
+
+    async getSignedInUserId() {
+      await auth.authStateReady();
+      return auth.currentUser?.uid ?? null;
+    },
+
+    updateDisplayName: (userId, displayName) =>
+      runRequest(async () => (await loadFirestoreApi()).updateDisplayName(userId, displayName)),
+
+    markNotificationsRead: notificationIds =>
+      runRequest(async () => (await loadFirestoreApi()).markNotificationsRead(notificationIds)),
+
+    subscribeToSyncSignal: (userId, listener) =>
+      subscribeWithRetry<void>(
+        async observer => (await loadFirestoreApi()).subscribeToSyncSignal(userId, observer),
+        listener,
+      ),
+
+    subscribeToNotifications: (userId, listener) =>
+      subscribeWithRetry(
+        async observer => (await loadFirestoreApi()).subscribeToNotifications(userId, observer),
+        listener,
+      ),
+  };
+}
