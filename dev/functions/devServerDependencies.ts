@@ -1,0 +1,27 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import type { ServerDependencies } from '../../functions/src/context';
+import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
+import type { LocalEnvironment } from '../localEnvironment';
+
+export function createDevServerDependencies(
+  app: App,
+  environment: LocalEnvironment,
+): ServerDependencies {
+  return {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    mailer: createSmtpMailer(() => ({
+      host: environment.host,
+      port: environment.ports.smtp,
+      credentials: null,
+      from: 'Sandook <no-reply@sandook.test>',
+    })),
+    receiptVerifier: null,
+    getTime: Date.now,
+    getSigningSecret: () => 'signing-secret-for-local-emulators',
+    getWebAppUrl: () => environment.webUrl,
+  };
+}

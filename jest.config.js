@@ -1,0 +1,40 @@
+const IGNORED_DIRECTORIES = ['<rootDir>/(android|ios|build|dist|functions/lib|.dev-data)/'];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  modulePathIgnorePatterns: IGNORED_DIRECTORIES,
+  transform: { '\\.(tsx?|m?js)$': '<rootDir>/testing/jest/esbuildTransformer.js' },
+  transformIgnorePatterns: ['/node_modules/(?!@scure|@noble)'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'node',
+      testMatch: ['**/*.test.ts', '!**/*.server.test.ts'],
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['**/*.test.tsx'],
+      modulePathIgnorePatterns: IGNORED_DIRECTORIES,
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/testing/jest/setUpNativeTests.js'],
+      transform: {
+        '\\.(m?js|tsx?)$': 'babel-jest',
+        '\\.(png|jpg|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+      transformIgnorePatterns: [
+        '/node_modules/(?!react-native|@react-native|@react-navigation|@shopify/flash-list|@scure|@noble)',
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['**/*.server.test.ts'],
+    },
+  ],
+};

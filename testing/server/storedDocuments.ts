@@ -1,0 +1,23 @@
+import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+/** Every document under `parent`, subcollections included, by path. */
+export async function readAllDocuments(
+  parent: Firestore | DocumentReference,
+): Promise<Record<string, DocumentData>> {
+  const documents: Record<string, DocumentData> = {};
+  for (const collection of await parent.listCollections()) {
+    // `listDocuments` also returns missing documents that have subcollections.
+    const references = await collection.listDocuments();
+    await Promise.all(
+      references.map(async reference => {
+        const data = (await reference.get()).data();
+        Object.assign(
+          documents,
+          data && { [reference.path]: data },
+          await readAllDocuments(reference),
+        );
+      }),
+    );
+  }
+  return documents;
+}

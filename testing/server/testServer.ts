@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import type * as z from 'zod';
+
+import { devHandlers } from '../../dev/functions/devHandlers';
+import { createDevServerDependencies } from '../../dev/functions/devServerDependencies';
+import type { LocalEnvironment } from '../../dev/localEnvironment';
+import { getTestEnvironment } from '../../dev/nodeEnvironment';
+import type { MailMessage, ServerDependencies } from '../../functions/src/context';
+import { getCollections } from '../../functions/src/database';
+import { handlers } from '../../functions/src/handlers';
+import { routeOperation } from '../../functions/src/routeOperation';
+import type { Operation } from '../../src/domain/operations/defineOperation';
+import { convertToJsonValue } from '../../src/domain/operations/transport';
+import { createFaultInjector, type FaultInjector } from '../fakes/faultInjector';
+import { createManualClock, type ManualClock } from '../fakes/manualClock';
+
+/** The real handlers, run in this process on the Firestore and Auth emulators. */
+export interface TestServer {
+  dependencies: ServerDependencies;
+  collections: ReturnType<typeof getCollections>;
+  clock: ManualClock;
+  /** Oldest first. */
+  sentMail: MailMessage[];
+  mailFaults: FaultInjector;
+  callOperation<Schema extends z.ZodType, Output>(
+    callerId: string | null,
+    operation: Operation<Schema, Output>,
+    input: z.input<Schema>,
+  ): Promise<Output>;
+  /** Registers work for `closeDevices`, such as ending a session or a listener. */
+  addCleanup(cleanup: () => unknown): void;
+  closeDevices(): Promise<void>;
+  closeServer(): Promise<void>;
+}
+
+export interface TestServerOptions {
+  environment?: LocalEnvironment;
+  /** By default a new project, whose data no other server sees. */
+  projectId?: string;
+  clock?: ManualClock;
+}
+
+export function createTestServer({
+  environment = getTestEnvironment(),
+  projectId = `demo-${randomUUID().slice(0, 18)}`,
+  clock = createManualClock(),
+}: TestServerOptions = {}): TestServer {
+  // The Admin SDK takes these settings only from the environment.
+  process.env.METADATA_SERVER_DETECTION = 'none';
+  process.env.FIRESTORE_EMULATOR_HOST = `${environment.host}:${environment.ports.firestore}`;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${environment.host}:${environment.ports.auth}`;
+  const app = initializeApp({ projectId }, randomUUID());
+
+  const sentMail: MailMessage[] = [];
+  const mailFaults = createFaultInjector('server_error');
+  const dependencies: ServerDependencies = {
+    ...createDevServerDependencies(app, environment),
+    getTime: () => clock.getTime(),
+    mailer: {
+      async sendMail(message) {
+        await mailFaults.runAction(() => sentMail.push(message));
+      },
+    },
+  };
+  const allHandlers = [...handlers, ...devHandlers];
+  const cleanups: (() => unknown)[] = [];
+
+  async function closeDevices(): Promise<void> {
+    for (const cleanup of cleanups.splice(0).reverse()) {
+      await cleanup();
+    }
+  }
+
+  return {
+    dependencies,
+    collections: getCollections(dependencies.firestore),
+    clock,
+    sentMail,
+    mailFaults,
+    async callOperation(callerId, operation, input) {
+      const request = convertToJsonValue({ name: operation.name, input: input ?? null });
+      const reply = await routeOperation(allHandlers, dependencies, callerId, request);
+      return reply as Required<typeof operation>['outputType'];
+    },
+    addCleanup: cleanup => cleanups.push(cleanup),
+    closeDevices,
+    async closeServer() {
+      await closeDevices();
+      await dependencies.firestore.terminate();
+      await deleteApp(app);
+    },
+  };
+}
+
+/** Call at the top of a Jest file. The devices of each test close when the test ends. */
+export function setUpTestServer(options?: TestServerOptions): TestServer {
+  const server = createTestServer(options);
+  afterEach(() => server.closeDevices());
+  afterAll(() => server.closeServer());
+  return server;
+}
