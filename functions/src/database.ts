@@ -7,8 +7,19 @@ import type {
   UserRecord,
 } from '../../src/domain/accountRecords';
 import type { PlanEntitlement } from '../../src/domain/plans';
-import type { DocumentRecord, ItemRecord, VaultRecord } from '../../src/domain/records';
+import type {
+  DocumentRecord,
+  ItemRecord,
+  ItemVersionRecord,
+  MutationResultRecord,
+  VaultRecord,
+} from '../../src/domain/records';
 import type { ShareGrant, ShareRecord } from '../../src/domain/shareRecords';
+import type {
+  AccountCredentialRecord,
+  DeviceRecord,
+  SignInCodeRecord,
+} from './account/accountRecords';
 
 /** The typed collections. `firestore.rules` denies clients whatever it does not name. */
 export function getCollections(firestore: Firestore) {
@@ -18,6 +29,9 @@ export function getCollections(firestore: Firestore) {
   return {
     users: getCollection<UserRecord>('users'),
     accountAddresses: getCollection<AccountAddressRecord>('accountAddresses'),
+    accountCredentials: getCollection<AccountCredentialRecord>('accountCredentials'),
+    devices: getCollection<DeviceRecord>('devices'),
+    signInCodes: getCollection<SignInCodeRecord>('signInCodes'),
     privateStates: getCollection<PrivateStateRecord>('privateStates'),
     entitlements: getCollection<PlanEntitlement>('entitlements'),
     trialMarkers: getCollection<Record<string, never>>('trialMarkers'),
@@ -25,6 +39,8 @@ export function getCollections(firestore: Firestore) {
     notifications: getCollection<NotificationRecord>('notifications'),
     vaults: getCollection<VaultRecord>('vaults'),
     items: getCollection<ItemRecord>('items'),
+    itemVersions: getCollection<ItemVersionRecord>('itemVersions'),
+    mutationResults: getCollection<MutationResultRecord>('mutationResults'),
     documents: getCollection<DocumentRecord>('documents'),
     shares: getCollection<ShareRecord>('shares'),
     shareGrants: getCollection<ShareGrant>('shareGrants'),

@@ -26,7 +26,7 @@ function parseInput<Schema extends z.ZodType>(operation: Operation<Schema>, inpu
 }
 
 /** ID tokens outlive a deleted account by up to an hour, so each call checks the record. */
-async function loadCaller(
+export async function loadCaller(
   dependencies: ServerDependencies,
   callerId: string | null,
 ): Promise<UserRecord> {

@@ -1,3 +1,11 @@
+import { registerAccount } from './account/registerAccount';
+import { registerDevice } from './account/registerDevice';
+import { releaseDeviceSecret } from './account/releaseDeviceSecret';
+import { removeDevice } from './account/removeDevice';
+import { renewSession } from './account/renewSession';
+import { requestSignInCode } from './account/requestSignInCode';
+import { signIn } from './account/signIn';
+import { verifySignInCode } from './account/verifySignInCode';
 import type { OperationHandler } from './defineHandler';
 import { savePrivateState } from './sync/savePrivateState';
 import { syncAccount } from './sync/syncAccount';
@@ -10,6 +18,14 @@ import { saveItem } from './vault/saveItem';
 /** Every operation that `callOperation` serves. */
 export const handlers: OperationHandler[] = [
   // Account
+  registerAccount,
+  registerDevice,
+  releaseDeviceSecret,
+  removeDevice,
+  renewSession,
+  requestSignInCode,
+  signIn,
+  verifySignInCode,
   // Sync
   savePrivateState,
   syncAccount,

@@ -1,0 +1,25 @@
+import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../src/domain/operations/accountOperations';
+import type { MailMessage } from '../context';
+
+export function createSignInCodeMail(to: string, code: string, language: 'en' | 'hi'): MailMessage {
+  if (language === 'hi') {
+    return {
+      to,
+      subject: `${code} आपका Sandook कोड है`,
+      text: [
+        `साइन इन करने के लिए Sandook में यह कोड डालें: ${code}`,
+        `यह ${SIGN_IN_CODE_LIFETIME_MINUTES} मिनट तक, सिर्फ़ एक बार चलेगा। इसे किसी को न बताएँ।`,
+        'अगर आपने कोड नहीं माँगा था, तो इस ईमेल को अनदेखा करें। हम आपका PIN या रिकवरी के शब्द कभी नहीं माँगते।',
+      ].join('\n\n'),
+    };
+  }
+  return {
+    to,
+    subject: `${code} is your Sandook code`,
+    text: [
+      `Enter this code in Sandook to sign in: ${code}`,
+      `It works once, for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Do not tell it to anyone.`,
+      'If you did not ask for a code, you can ignore this email. We never ask for your PIN or your recovery phrase.',
+    ].join('\n\n'),
+  };
+}

@@ -1,0 +1,95 @@
+import type { ServerApi } from '../../api/serverApi';
+import { AppError, getErrorCode } from '../../domain/errors';
+import { renewSessionOperation } from '../../domain/operations/accountOperations';
+import type { Unsubscribe } from '../../platform/types';
+import { createMutex } from '../session/mutex';
+import type { UnlockedAccount } from '../session/sessionContext';
+
+interface SessionApiOptions {
+  account: UnlockedAccount;
+  getDeviceId(): Promise<string>;
+  isClosed(): boolean;
+  onAccountDeleted(): void;
+}
+
+/** The `ServerApi` of an unlocked account. It replaces an expired or lost session by itself. */
+export function createSessionApi(api: ServerApi, options: SessionApiOptions): ServerApi {
+  const { userId, keys } = options.account;
+  const renewalMutex = createMutex();
+  const resubscribeCallbacks = new Set<() => void>();
+
+  function assertOpen(): void {
+    if (options.isClosed()) {
+      throw new AppError('session_closed', 'The vault session is closed');
+    }
+  }
+
+  async function renewSession(): Promise<void> {
+    const reply = await api.callOperation(renewSessionOperation, {
+      user_id: userId,
+      device_id: await options.getDeviceId(),
+      account_auth_key: keys.accountAuthKey,
+    });
+    assertOpen();
+    await api.signInWithToken(reply.custom_token);
+    resubscribeCallbacks.forEach(resubscribe => resubscribe());
+  }
+
+  async function renewMissingSession(): Promise<void> {
+    assertOpen();
+    if ((await api.getSignedInUserId()) !== userId) {
+      await renewSession();
+    }
+  }
+
+  async function sendWithRenewal<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+    await renewalMutex.runExclusive(renewMissingSession);
+    try {
+      return await sendRequest();
+    } catch (error) {
+      if (getErrorCode(error) !== 'unauthenticated') {
+        throw error;
+      }
+      await renewalMutex.runExclusive(renewSession);
+      return sendRequest();
+    }
+  }
+
+  async function runRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+    try {
+      return await sendWithRenewal(sendRequest);
+    } catch (error) {
+      const code = getErrorCode(error);
+      if (code === 'account_deleted' && !options.isClosed()) {
+        options.onAccountDeleted();
+      }
+      // `unauthenticated` is retryable, so queued edits stay queued until the user signs in again.
+      throw code === 'device_not_registered'
+        ? new AppError('unauthenticated', 'The server refused to renew the session')
+        : error;
+    }
+  }
+
+  /** Firestore ends a listener for good when the session is lost. */
+  function keepSubscribed(subscribe: () => Unsubscribe): Unsubscribe {
+    let unsubscribe = subscribe();
+    function resubscribe(): void {
+      unsubscribe();
+      unsubscribe = subscribe();
+    }
+    resubscribeCallbacks.add(resubscribe);
+    return () => {
+      resubscribeCallbacks.delete(resubscribe);
+      unsubscribe();
+    };
+  }
+
+  return {
+    ...api,
+    callOperation: (operation, input) => runRequest(() => api.callOperation(operation, input)),
+    subscribeToSyncSignal: (...parameters) =>
+      keepSubscribed(() => api.subscribeToSyncSignal(...parameters)),
+    subscribeToNotifications: (...parameters) =>
+      keepSubscribed(() => api.subscribeToNotifications(...parameters)),
+  };
+}
