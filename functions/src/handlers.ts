@@ -7,6 +7,14 @@ import { requestSignInCode } from './account/requestSignInCode';
 import { signIn } from './account/signIn';
 import { verifySignInCode } from './account/verifySignInCode';
 import type { OperationHandler } from './defineHandler';
+import { beginDocumentUpload } from './documents/beginDocumentUpload';
+import { cancelDocumentUpload } from './documents/cancelDocumentUpload';
+import { createDocument } from './documents/createDocument';
+import { deleteDocument } from './documents/deleteDocument';
+import { downloadDocumentChunk } from './documents/downloadDocumentChunk';
+import { restoreDocument } from './documents/restoreDocument';
+import { updateDocument } from './documents/updateDocument';
+import { uploadDocumentChunk } from './documents/uploadDocumentChunk';
 import { savePrivateState } from './sync/savePrivateState';
 import { syncAccount } from './sync/syncAccount';
 import { syncVault } from './sync/syncVault';
@@ -36,5 +44,13 @@ export const handlers: OperationHandler[] = [
   saveItem,
   // Sharing
   // Documents
+  beginDocumentUpload,
+  cancelDocumentUpload,
+  createDocument,
+  deleteDocument,
+  downloadDocumentChunk,
+  restoreDocument,
+  updateDocument,
+  uploadDocumentChunk,
   // Billing
 ];

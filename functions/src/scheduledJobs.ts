@@ -1,3 +1,4 @@
+import { purgeDocuments } from './documents/purgeDocuments';
 import type { ScheduledJobs } from './runScheduledJobs';
 import { purgeDeletedItems } from './vault/purgeDeletedItems';
 import { purgeMutationResults } from './vault/purgeMutationResults';
@@ -12,4 +13,5 @@ export const dailyJobs: ScheduledJobs = {
   purgeDeletedItems,
   purgeMutationResults,
   // Documents
+  purgeDocuments,
 };

@@ -1,0 +1,86 @@
+import { type ChunkCipher, createChunkCipher } from '../../crypto/chunkCipher';
+import { getExportFileName } from '../../domain/documents/fileNames';
+import { AppError } from '../../domain/errors';
+import { downloadDocumentChunkOperation } from '../../domain/operations/documentOperations';
+import type { VaultDocument } from '../../domain/vaultContent';
+import type { Bytes } from '../../platform/types';
+import { assertSessionOpen, type DocumentContext } from './documentContext';
+import type { OpenedDocument, TransferOptions } from './documentTypes';
+
+interface ReadOptions extends TransferOptions {
+  shouldKeepOffline: boolean;
+}
+
+function assertTransferActive(context: DocumentContext, { signal }: TransferOptions): void {
+  assertSessionOpen(context);
+  if (signal?.aborted) {
+    throw new AppError('cancelled', 'The transfer was aborted');
+  }
+}
+
+/** Prefers the device's copy of a chunk, and downloads one that is missing or damaged there. */
+async function loadChunk(
+  context: DocumentContext,
+  document: VaultDocument,
+  cipher: ChunkCipher,
+  chunkIndex: number,
+  options: ReadOptions,
+): Promise<Bytes> {
+  const { api, crypto } = context.dependencies;
+  const stored = await context.chunkFiles.readChunk(document.id, chunkIndex);
+  const cached = stored && (await cipher.decryptChunk(chunkIndex, stored).catch(() => null));
+  if (cached !== null) {
+    return cached;
+  }
+  if (document.version === 0) {
+    throw new AppError('document_incomplete', `Upload ${document.id} has no chunk ${chunkIndex}`);
+  }
+
+  const reply = await api.callOperation(downloadDocumentChunkOperation, {
+    document_id: document.id,
+    chunk_index: chunkIndex,
+  });
+  const ciphertext = crypto.decodeBase64(reply.ciphertext);
+  const plaintext = await cipher.decryptChunk(chunkIndex, ciphertext);
+  assertSessionOpen(context);
+  if (options.shouldKeepOffline) {
+    await context.chunkFiles.writeChunk(document.id, chunkIndex, ciphertext);
+  }
+  return plaintext;
+}
+
+/** The count comes from the authenticated payload, so a server cannot truncate the content. */
+export async function readChunks(
+  context: DocumentContext,
+  document: VaultDocument,
+  onChunk: (plaintext: Bytes) => Promise<void>,
+  options: ReadOptions,
+): Promise<void> {
+  const cipher = await createChunkCipher(context.dependencies.crypto, document);
+  const chunkCount = document.payload.chunk_count;
+  for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
+    assertTransferActive(context, options);
+    await onChunk(await loadChunk(context, document, cipher, chunkIndex, options));
+    options.onProgress?.((chunkIndex + 1) / chunkCount);
+  }
+}
+
+/** Leaves no plaintext behind when it rejects. The chunks that it kept let the next call resume. */
+export async function decryptToTemporaryFile(
+  context: DocumentContext,
+  document: VaultDocument,
+  options: TransferOptions,
+): Promise<OpenedDocument> {
+  const fileName = getExportFileName(document.payload.file_name, document.mime);
+  const file = await context.dependencies.temporaryFiles.createFile(fileName, document.mime);
+  try {
+    const readOptions = { ...options, shouldKeepOffline: true };
+    await readChunks(context, document, plaintext => file.appendBytes(plaintext), readOptions);
+    const uri = await file.finishFile();
+    assertTransferActive(context, options);
+    return { uri, shareFile: () => file.shareFile(), removeFile: () => file.removeFile() };
+  } catch (error) {
+    await file.removeFile();
+    throw error;
+  }
+}

@@ -1,0 +1,52 @@
+import { createChunkCipher, createContentKey } from '../../crypto/chunkCipher';
+import { getChunkCount, getChunkRange } from '../../domain/documents/chunkLayout';
+import { assertDocumentSize } from '../../domain/documents/inspectFile';
+import { AppError } from '../../domain/errors';
+import { assertSessionOpen, type DocumentContext } from './documentContext';
+import type { QueuedUpload } from './documentQueues';
+import type { NewDocument } from './documentTypes';
+
+/** Encrypts the content one chunk at a time. The queue entry is written last, so it is complete. */
+export async function enqueueUpload(
+  context: DocumentContext,
+  document: NewDocument,
+): Promise<void> {
+  const { crypto, clock } = context.dependencies;
+  const { content } = document;
+  assertDocumentSize(content.sizeBytes);
+
+  const upload: QueuedUpload = {
+    id: document.id,
+    vault_id: context.userId,
+    blob_ref: crypto.createUuid(),
+    mime: content.mime,
+    size_bytes: content.sizeBytes,
+    item_ids: document.item_ids,
+    payload: {
+      file_name: document.file_name,
+      label: document.label,
+      original_location: document.original_location,
+      thumbnail: content.thumbnail,
+      content_key: createContentKey(crypto),
+      chunk_count: getChunkCount(content.sizeBytes),
+    },
+    created_at: clock.getTime(),
+    error_code: null,
+  };
+
+  const cipher = await createChunkCipher(crypto, upload);
+  for (let chunkIndex = 0; chunkIndex < upload.payload.chunk_count; chunkIndex++) {
+    const { offset, length } = getChunkRange(content.sizeBytes, chunkIndex);
+    const plaintext = await content.readRange(offset, length);
+    if (plaintext.length !== length) {
+      throw new AppError(
+        'file_damaged',
+        `Read ${plaintext.length} of ${length} bytes at ${offset}`,
+      );
+    }
+    const ciphertext = await cipher.encryptChunk(chunkIndex, plaintext);
+    assertSessionOpen(context);
+    await context.chunkFiles.writeChunk(upload.id, chunkIndex, ciphertext);
+  }
+  await context.queues.uploads.putEntries([upload]);
+}
