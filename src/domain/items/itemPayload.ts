@@ -10,10 +10,10 @@ const dateSchema = z.iso.date().optional();
 const choiceSchema = z.string().optional();
 
 /** A null `name` refers to the vault's owner, whose name comes from the account when displayed. */
-const personSchema = z.looseObject({ name: z.string().nullable() });
+export const personSchema = z.looseObject({ name: z.string().nullable() });
 const peopleSchema = z.array(personSchema).optional();
 
-const nomineeSchema = z.looseObject({
+export const nomineeSchema = z.looseObject({
   name: z.string(),
   relation: z.string(),
   /** At most 2 decimals. In a successive nomination the first nominee has 100 and the others 0. */
