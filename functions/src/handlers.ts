@@ -1,3 +1,4 @@
+import { deleteAccount } from './account/deleteAccount';
 import { registerAccount } from './account/registerAccount';
 import { registerDevice } from './account/registerDevice';
 import { releaseDeviceSecret } from './account/releaseDeviceSecret';
@@ -26,6 +27,7 @@ import { saveItem } from './vault/saveItem';
 /** Every operation that `callOperation` serves. */
 export const handlers: OperationHandler[] = [
   // Account
+  deleteAccount,
   registerAccount,
   registerDevice,
   releaseDeviceSecret,

@@ -1,14 +1,19 @@
+import { purgeDeletedAccounts } from './account/purgeDeletedAccounts';
+import { purgeSignInCodes } from './account/signInCodes';
 import { purgeDocuments } from './documents/purgeDocuments';
 import type { ScheduledJobs } from './runScheduledJobs';
 import { purgeDeletedItems } from './vault/purgeDeletedItems';
 import { purgeMutationResults } from './vault/purgeMutationResults';
 
 export const hourlyJobs: ScheduledJobs = {
+  // Account
+  purgeDeletedAccounts,
   // Sharing
 };
 
 export const dailyJobs: ScheduledJobs = {
   // Account
+  purgeSignInCodes,
   // Sync
   purgeDeletedItems,
   purgeMutationResults,
