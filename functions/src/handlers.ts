@@ -16,6 +16,21 @@ import { downloadDocumentChunk } from './documents/downloadDocumentChunk';
 import { restoreDocument } from './documents/restoreDocument';
 import { updateDocument } from './documents/updateDocument';
 import { uploadDocumentChunk } from './documents/uploadDocumentChunk';
+import { acceptInvitationHandler } from './sharing/acceptInvitation';
+import { approveEmergencyAccessHandler } from './sharing/approveEmergencyAccess';
+import { closeEmergencyAccessHandler } from './sharing/closeEmergencyAccess';
+import { createShareHandler } from './sharing/createShare';
+import { declineInvitationHandler } from './sharing/declineInvitation';
+import { deliverGrantsHandler } from './sharing/deliverGrants';
+import { getShareEventsHandler } from './sharing/getShareEvents';
+import { leaveShareHandler } from './sharing/leaveShare';
+import { renewShareHandler } from './sharing/renewShare';
+import { replaceSharePolicyHandler } from './sharing/replaceSharePolicy';
+import { requestEmergencyAccessHandler } from './sharing/requestEmergencyAccess';
+import { resendInvitationHandler } from './sharing/resendInvitation';
+import { revokeShareHandler } from './sharing/revokeShare';
+import { rotateKeysHandler } from './sharing/rotateKeys';
+import { updateShareHandler } from './sharing/updateShare';
 import { savePrivateState } from './sync/savePrivateState';
 import { syncAccount } from './sync/syncAccount';
 import { syncVault } from './sync/syncVault';
@@ -45,6 +60,21 @@ export const handlers: OperationHandler[] = [
   restoreItem,
   saveItem,
   // Sharing
+  acceptInvitationHandler,
+  approveEmergencyAccessHandler,
+  closeEmergencyAccessHandler,
+  createShareHandler,
+  declineInvitationHandler,
+  deliverGrantsHandler,
+  getShareEventsHandler,
+  leaveShareHandler,
+  renewShareHandler,
+  replaceSharePolicyHandler,
+  requestEmergencyAccessHandler,
+  resendInvitationHandler,
+  revokeShareHandler,
+  rotateKeysHandler,
+  updateShareHandler,
   // Documents
   beginDocumentUpload,
   cancelDocumentUpload,

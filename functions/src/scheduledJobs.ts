@@ -2,6 +2,8 @@ import { purgeDeletedAccounts } from './account/purgeDeletedAccounts';
 import { purgeSignInCodes } from './account/signInCodes';
 import { purgeDocuments } from './documents/purgeDocuments';
 import type { ScheduledJobs } from './runScheduledJobs';
+import { sendShareReminders } from './sharing/shareReminders';
+import { removeAllStaleGrants } from './sharing/staleGrants';
 import { purgeDeletedItems } from './vault/purgeDeletedItems';
 import { purgeMutationResults } from './vault/purgeMutationResults';
 
@@ -9,6 +11,8 @@ export const hourlyJobs: ScheduledJobs = {
   // Account
   purgeDeletedAccounts,
   // Sharing
+  sendShareReminders,
+  removeAllStaleGrants,
 };
 
 export const dailyJobs: ScheduledJobs = {

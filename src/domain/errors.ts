@@ -45,6 +45,7 @@ export const ERROR_CODES = [
   'share_key_changed',
   'share_policy_invalid',
   'invitation_not_sent',
+  'invitation_sent_recently',
   // Documents
   'file_too_large',
   'image_too_large',

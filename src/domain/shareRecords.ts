@@ -1,10 +1,12 @@
-import type { Base64, Timestamp } from './primitives';
+import { type Base64, MINUTE_MS, type Timestamp } from './primitives';
 import type { EncryptedRecord, RecordType } from './records';
 
 export type ShareScope = 'items' | 'full_vault';
 export type SharePermission = 'view' | 'edit';
 export type ShareState = 'pending' | 'active' | 'declined' | 'revoked';
-export type AccessDelayDays = 7 | 14 | 30;
+
+export const ACCESS_DELAY_DAYS = [7, 14, 30] as const;
+export type AccessDelayDays = (typeof ACCESS_DELAY_DAYS)[number];
 
 /** What the owner chose to share. */
 export interface ShareTerms {
@@ -44,11 +46,22 @@ export interface ShareRecord extends ShareTerms {
   policy_version: number;
   /** Increments when a grant is removed, which makes the grantee's devices take a snapshot. */
   access_version: number;
+  /** Set when the share ends or narrows, and cleared once the grants that it lost are deleted. */
+  has_stale_grants: boolean;
+  /** Null if the mail server refused the last invitation. */
+  invitation_sent_at: Timestamp | null;
   keys_delivered_at: Timestamp | null;
+  /** How many reminders about undelivered keys the owner has been sent. */
+  key_reminder_count: number;
   access_requested_at: Timestamp | null;
   /** When an emergency share becomes readable. Null unless requested or approved. */
   access_opens_at: Timestamp | null;
+  /** The next e-mail that the current emergency request needs. */
+  next_access_notice: 'request' | 'reminder' | 'opening' | null;
+  /** Increments with each operation on the share, so that a device can tell the newer of two copies. */
+  revision: number;
   created_at: Timestamp;
+  updated_at: Timestamp;
   responded_at: Timestamp | null;
   ended_at: Timestamp | null;
   ended_by: 'owner' | 'grantee' | null;
@@ -97,6 +110,13 @@ export const OPEN_SHARE_STATES: readonly ShareState[] = ['pending', 'active'];
 
 export function isShareOpen(share: Pick<ShareRecord, 'state'>): boolean {
   return OPEN_SHARE_STATES.includes(share.state);
+}
+
+const RESEND_INTERVAL_MS = 60 * MINUTE_MS;
+
+/** The earliest time at which the invitation can be mailed again. */
+export function getResendTime(share: ShareRecord): Timestamp {
+  return share.invitation_sent_at === null ? 0 : share.invitation_sent_at + RESEND_INTERVAL_MS;
 }
 
 /** True when the server serves the share's records and keys to its grantee. */

@@ -20,7 +20,7 @@ export async function readShares(
 export function readOpenSharesBy(
   firestore: Firestore,
   transaction: Transaction,
-  field: 'vault_id' | 'grantee_id' | 'grantee_email' | 'replacement_grantee.user_id',
+  field: 'vault_id' | 'grantee_email',
   value: string,
 ): Promise<ShareRecord[]> {
   const { shares } = getCollections(firestore);

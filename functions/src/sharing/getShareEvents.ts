@@ -1,0 +1,19 @@
+import { getShareEventsOperation } from '../../../src/domain/operations/shareOperations';
+import { defineHandler } from '../defineHandler';
+import { readCallerShare } from './shareChange';
+import { getShareEventCollection } from './shareEvents';
+
+const MAX_EVENT_COUNT = 200;
+
+export const getShareEventsHandler = defineHandler(getShareEventsOperation, (context, input) =>
+  context.firestore.runTransaction(
+    async transaction => {
+      await readCallerShare(context, transaction, input.share_id, ['owner', 'grantee']);
+      const query = getShareEventCollection(context.firestore, input.share_id)
+        .orderBy('created_at', 'desc')
+        .limit(MAX_EVENT_COUNT);
+      return (await transaction.get(query)).docs.map(snapshot => snapshot.data());
+    },
+    { readOnly: true },
+  ),
+);

@@ -1,0 +1,86 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ShareRecord } from '../../domain/shareRecords';
+import type { ObservableState } from '../observableState';
+import { createMutex } from '../session/mutex';
+import type { SessionContext } from '../session/sessionContext';
+import type { AccountSnapshot, SyncService } from '../sync/syncTypes';
+import type { PeerKeys } from './peerKeys';
+import { createPolicyVerifier } from './policyVerifier';
+import {
+  type OutgoingShare,
+  type ResolvedShare,
+  resolveIncomingShare,
+  resolveOutgoingShare,
+} from './resolvedShares';
+import { createShareView } from './shareView';
+import type { SharingState } from './sharingTypes';
+
+export interface ResolvedShares {
+  outgoing: OutgoingShare[];
+  incoming: ResolvedShare[];
+}
+
+export interface ShareRepository {
+  state: ObservableState<SharingState>;
+  /** Checks the newest copy of every share, and publishes the result in `state`. */
+  resolveShares(): Promise<ResolvedShares>;
+  /** Uses the reply to an operation until a sync delivers a copy that is as new. */
+  storeReply(record: ShareRecord): Promise<void>;
+}
+
+export async function createShareRepository(
+  context: SessionContext,
+  sync: SyncService,
+  peerKeys: PeerKeys,
+): Promise<ShareRepository> {
+  const state = createStore<SharingState>(() => ({ outgoingShares: [], incomingShares: [] }));
+  const policyVerifier = await createPolicyVerifier(context);
+  const mutex = createMutex();
+  const replies = new Map<string, ShareRecord>();
+
+  /** Newest first. A sync that began before an operation would otherwise look like a rollback. */
+  function mergeRecords(account: AccountSnapshot | null): ShareRecord[] {
+    const records = new Map(replies);
+    for (const record of account ? [...account.outgoing_shares, ...account.incoming_shares] : []) {
+      if (record.revision >= (replies.get(record.id)?.revision ?? 0)) {
+        replies.delete(record.id);
+        records.set(record.id, record);
+      }
+    }
+    return [...records.values()].sort((first, second) => second.created_at - first.created_at);
+  }
+
+  function resolveShares(): Promise<ResolvedShares> {
+    return mutex.runExclusive(async () => {
+      const { account } = sync.state.getState();
+      const shares: ResolvedShares = { outgoing: [], incoming: [] };
+      for (const record of mergeRecords(account)) {
+        if (record.vault_id === context.userId) {
+          const policy = await policyVerifier.verifyPolicy(record);
+          shares.outgoing.push(await resolveOutgoingShare(peerKeys, record, policy));
+        } else {
+          shares.incoming.push(await resolveIncomingShare(peerKeys, record, context.userId));
+        }
+      }
+      const createView = (share: ResolvedShare) =>
+        createShareView(context, peerKeys, share, account?.server_time ?? 0);
+      state.setState({
+        outgoingShares: await Promise.all(shares.outgoing.map(createView)),
+        incomingShares: await Promise.all(shares.incoming.map(createView)),
+      });
+      return shares;
+    });
+  }
+
+  return {
+    state,
+    resolveShares,
+    async storeReply(record) {
+      if (record.revision >= (replies.get(record.id)?.revision ?? 0)) {
+        replies.set(record.id, record);
+      }
+      await resolveShares();
+    },
+  };
+}
