@@ -1,4 +1,5 @@
 import type { Timestamp } from '../../../src/domain/primitives';
+import type { EncryptedRecord } from '../../../src/domain/records';
 import {
   isRecordGranted,
   isShareReadable,
@@ -44,4 +45,13 @@ export function getRecordRole(
     return null;
   }
   return share.permission === 'edit' ? 'editor' : 'viewer';
+}
+
+/** True when someone who has lost `record` knows its key, even if their grant is not yet deleted. */
+export function isKeyRotationDue(
+  shares: ShareRecord[],
+  record: ShareableRecord & Pick<EncryptedRecord, 'needs_key_rotation'>,
+): boolean {
+  const validGrantCount = shares.filter(share => isRecordGranted(share, record)).length;
+  return record.needs_key_rotation || validGrantCount < record.granted_share_ids.length;
 }
