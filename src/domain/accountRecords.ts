@@ -1,4 +1,6 @@
+import type { PlanEntitlement } from './plans';
 import type { Base64, Timestamp } from './primitives';
+import type { ShareRecord } from './shareRecords';
 
 /** `users/{id}`. Its owner can read it and can write `display_name`. */
 export interface UserRecord {
@@ -28,6 +30,17 @@ export interface PrivateStateRecord {
   format_version: 1;
   version: number;
   ciphertext: Base64;
+}
+
+/** The server's view of the account at the last sync. It is cached for offline use. */
+export interface AccountSnapshot {
+  user: UserRecord;
+  entitlement: PlanEntitlement;
+  outgoing_shares: ShareRecord[];
+  /** Includes invitations to the address, and shares that await renewal for this account. */
+  incoming_shares: ShareRecord[];
+  document_bytes: number;
+  server_time: Timestamp;
 }
 
 export type NotificationType =

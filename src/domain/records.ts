@@ -68,6 +68,20 @@ export interface ItemRecord extends EncryptedRecord {
   wrapped_item_key_owner: Base64;
 }
 
+/** `itemVersions/{id}_{version}`. It keeps its own wrapped key, so a key rotation leaves it alone. */
+export type ItemVersionRecord = Omit<
+  ItemRecord,
+  'granted_share_ids' | 'needs_key_rotation' | 'change_sequence' | 'created_at' | 'deleted_at'
+>;
+
+/** `mutationResults/{user_id}_{mutation_id}`. It makes a repeated request harmless. */
+export interface MutationResultRecord {
+  user_id: string;
+  vault_id: string;
+  version: number;
+  created_at: Timestamp;
+}
+
 export type DocumentMime = 'application/pdf' | 'image/jpeg';
 
 /** `documents/{id}`. The ciphertext holds a `DocumentPayload`. */

@@ -2,6 +2,7 @@ import type * as z from 'zod';
 
 import type { ServiceDependencies } from '../../appDependencies';
 import type { AccountKeys } from '../../crypto/keyTypes';
+import { AppError } from '../../domain/errors';
 
 export interface UnlockedAccount {
   /** Also the id of the account's vault. */
@@ -28,4 +29,11 @@ export interface SessionContext extends UnlockedAccount {
   encryptedStorage: EncryptedStorage;
   /** Aborts when the app locks or signs out. Services end timers and listeners on it. */
   closeSignal: AbortSignal;
+}
+
+/** A closed session must not write: sign-out has erased the data, or another tab owns it. */
+export function assertSessionOpen(closeSignal: AbortSignal): void {
+  if (closeSignal.aborted) {
+    throw new AppError('session_closed', 'The vault session is closed');
+  }
 }

@@ -1,7 +1,7 @@
 import type { RecordKey, WrappingKey } from '../../crypto/keyTypes';
 import type { ItemPayload } from '../../domain/items/itemPayload';
 import type { DocumentRecord, EncryptedRecord, ItemRecord } from '../../domain/records';
-import type { DocumentPayload, UnreadableItem } from '../../domain/vaultContent';
+import type { DocumentPayload } from '../../domain/vaultContent';
 import type { ObservableState } from '../observableState';
 import type { AccountSnapshot } from './syncTypes';
 
@@ -15,13 +15,16 @@ export type ReplicaRecord<Stored extends EncryptedRecord, Payload> = Omit<
 
 export type ReplicaItem = ReplicaRecord<ItemRecord, ItemPayload>;
 
+/** The unencrypted fields of an item. */
+export type ItemHeader = Omit<ItemRecord, CiphertextField>;
+
 /** In the own vault, `item_ids` is empty unless `link_proof` authenticated it. */
 export type ReplicaDocument = ReplicaRecord<DocumentRecord, DocumentPayload>;
 
 export interface VaultReplica {
   items: ReadonlyMap<string, ReplicaItem>;
   documents: ReadonlyMap<string, ReplicaDocument>;
-  unreadableItems: ReadonlyMap<string, UnreadableItem>;
+  unreadableItems: ReadonlyMap<string, ItemHeader>;
   unreadableDocumentIds: ReadonlySet<string>;
 }
 

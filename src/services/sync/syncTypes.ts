@@ -1,21 +1,10 @@
-import type { UserRecord } from '../../domain/accountRecords';
+import type { AccountSnapshot } from '../../domain/accountRecords';
 import type { ErrorCode } from '../../domain/errors';
-import type { PlanEntitlement } from '../../domain/plans';
 import type { Timestamp } from '../../domain/primitives';
 import type { PrivateState } from '../../domain/privateState';
-import type { ShareRecord } from '../../domain/shareRecords';
 import type { ObservableState } from '../observableState';
 
-/** The server's view of the account at the last sync. It is cached for offline use. */
-export interface AccountSnapshot {
-  user: UserRecord;
-  entitlement: PlanEntitlement;
-  outgoing_shares: ShareRecord[];
-  /** Includes invitations to the address, and shares that await renewal for this account. */
-  incoming_shares: ShareRecord[];
-  document_bytes: number;
-  server_time: Timestamp;
-}
+export type { AccountSnapshot };
 
 export interface SyncState {
   /** Null until this device's first sync. */
@@ -24,6 +13,8 @@ export interface SyncState {
   /** True without a connection, and also while the server is unreachable. */
   isOffline: boolean;
   lastErrorCode: ErrorCode | null;
+  /** Consecutive failed passes. */
+  failureCount: number;
 }
 
 export interface SyncService {

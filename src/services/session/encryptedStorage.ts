@@ -1,0 +1,66 @@
+import type { ServiceDependencies } from '../../appDependencies';
+import { decryptJson, encryptJson } from '../../crypto/aead';
+import { AppError } from '../../domain/errors';
+import { assertSessionOpen, type EncryptedStorage, type UnlockedAccount } from './sessionContext';
+
+/** Android cannot read back a stored value above about 2 MB. */
+const MAX_STORED_VALUE_LENGTH = 1_000_000;
+
+/** Every storage key of the account starts with this prefix, which also versions the format. */
+export function getAccountStoragePrefix(userId: string): string {
+  return `cache/v1/${userId}/`;
+}
+
+async function accessStorage<Result>(runAccess: () => Promise<Result>): Promise<Result> {
+  try {
+    return await runAccess();
+  } catch (error) {
+    throw new AppError('storage_failed', `Device storage access failed: ${String(error)}`);
+  }
+}
+
+export function createEncryptedStorage(
+  { crypto, storage }: Pick<ServiceDependencies, 'crypto' | 'storage'>,
+  { userId, keys }: UnlockedAccount,
+  closeSignal: AbortSignal,
+): EncryptedStorage {
+  const keyPrefix = getAccountStoragePrefix(userId);
+
+  async function encryptEntry(name: string, value: unknown): Promise<[string, string]> {
+    const envelope = await encryptJson(crypto, keys.cacheKey, value, ['cache', userId, name]);
+    if (envelope.length > MAX_STORED_VALUE_LENGTH) {
+      throw new AppError('storage_failed', `Value ${name} has ${envelope.length} characters`);
+    }
+    return [keyPrefix + name, envelope];
+  }
+
+  return {
+    async readValue(name, schema) {
+      const key = keyPrefix + name;
+      const envelope = (await accessStorage(() => storage.getMany([key])))[key];
+      if (envelope === null || envelope === undefined) {
+        return null;
+      }
+      return schema.parse(
+        await decryptJson(crypto, keys.cacheKey, envelope, ['cache', userId, name]),
+      );
+    },
+    async writeValues(entries) {
+      const encryptedEntries = await Promise.all(
+        Object.entries(entries).map(([name, value]) => encryptEntry(name, value)),
+      );
+      assertSessionOpen(closeSignal);
+      await accessStorage(() => storage.setMany(Object.fromEntries(encryptedEntries)));
+    },
+    async removeValues(names) {
+      assertSessionOpen(closeSignal);
+      await accessStorage(() => storage.removeMany(names.map(name => keyPrefix + name)));
+    },
+    async listNames(prefix) {
+      const storageKeys = await accessStorage(() => storage.getAllKeys());
+      return storageKeys
+        .filter(key => key.startsWith(keyPrefix + prefix))
+        .map(key => key.slice(keyPrefix.length));
+    },
+  };
+}

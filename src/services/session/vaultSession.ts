@@ -1,0 +1,68 @@
+import type { ServiceDependencies } from '../../appDependencies';
+import { createDocumentService } from '../documents/documentService';
+import type { DocumentService } from '../documents/documentTypes';
+import { createSharingService } from '../sharing/sharingService';
+import type { SharingService } from '../sharing/sharingTypes';
+import { createPrivateStateService } from '../sync/privateStateService';
+import { createReplicaService } from '../sync/replicaService';
+import type { ReplicaService } from '../sync/replicaTypes';
+import { runSyncPass } from '../sync/syncPass';
+import { createSyncService } from '../sync/syncService';
+import type { PrivateStateService, SyncService } from '../sync/syncTypes';
+import { createVaultService } from '../vault/vaultService';
+import type { VaultService } from '../vault/vaultTypes';
+import { createEncryptedStorage } from './encryptedStorage';
+import type { SessionContext, UnlockedAccount } from './sessionContext';
+
+/** The services of an unlocked account. */
+export interface VaultSession {
+  context: SessionContext;
+  sync: SyncService;
+  replica: ReplicaService;
+  privateState: PrivateStateService;
+  vault: VaultService;
+  sharing: SharingService;
+  documents: DocumentService;
+  /** Ends timers, listeners and storage writes. */
+  close(): void;
+}
+
+async function startServices(context: SessionContext): Promise<Omit<VaultSession, 'close'>> {
+  const [sync, replica] = await Promise.all([
+    createSyncService(context),
+    createReplicaService(context),
+  ]);
+  const { requestSync } = sync;
+  const privateState = await createPrivateStateService(context, requestSync);
+  const [vault, sharing, documents] = await Promise.all([
+    createVaultService(context, { sync, replica }),
+    createSharingService(context, { sync, replica, privateState }),
+    createDocumentService(context, { replica, requestSync }),
+  ]);
+  const services = { sync, replica, privateState, vault, sharing, documents };
+  sync.startSyncing(() => runSyncPass(context, services));
+  return { context, ...services };
+}
+
+/** Resolves from the device's cache, without the network. The first sync follows by itself. */
+export async function createVaultSession(
+  dependencies: ServiceDependencies,
+  account: UnlockedAccount,
+): Promise<VaultSession> {
+  const closeController = new AbortController();
+  const closeSignal = closeController.signal;
+  const encryptedStorage = createEncryptedStorage(dependencies, account, closeSignal);
+  const close = () => closeController.abort();
+  try {
+    const services = await startServices({
+      ...account,
+      dependencies,
+      encryptedStorage,
+      closeSignal,
+    });
+    return { ...services, close };
+  } catch (error) {
+    close();
+    throw error;
+  }
+}

@@ -1,0 +1,113 @@
+import * as z from 'zod';
+
+import { getErrorCode } from '../../domain/errors';
+import type { EncryptedStorage } from '../session/sessionContext';
+
+/** At 3 UTF-8 bytes a character, a full page is 800,000 characters of base64. */
+const MAX_PAGE_JSON_LENGTH = 200_000;
+
+interface Manifest<Metadata> {
+  metadata: Metadata;
+  page_count: number;
+}
+
+/** A collection that is stored in a few large values, so that opening it takes few decryptions. */
+export interface PagedStore<Metadata, Entry extends { id: string }> {
+  /** Null if nothing was stored or a value is damaged. `entries` then holds what could be read. */
+  initialMetadata: Metadata | null;
+  initialEntries: Map<string, Entry>;
+  /**
+   * Atomically stores `metadata` and the whole of `entries`. Only the pages with an entry that is
+   * not the same object as before are rewritten. Calls must not overlap.
+   */
+  writeEntries(metadata: Metadata, entries: ReadonlyMap<string, Entry>): Promise<void>;
+}
+
+/** Removes from the front of `entries` as many as fit on one page, and at least one. */
+function takePage<Entry>(entries: Entry[]): Entry[] {
+  let jsonLength = 0;
+  const overflowIndex = entries.findIndex(entry => {
+    jsonLength += JSON.stringify(entry).length;
+    return jsonLength > MAX_PAGE_JSON_LENGTH;
+  });
+  return entries.splice(0, overflowIndex === -1 ? entries.length : Math.max(overflowIndex, 1));
+}
+
+/** Returns the pages for `entries`. A page without changes is the same array as in `pages`. */
+function assignPages<Entry extends { id: string }>(
+  pages: Entry[][],
+  entries: ReadonlyMap<string, Entry>,
+): Entry[][] {
+  const pagedIds = new Set(pages.flat().map(entry => entry.id));
+  const unassignedEntries = [...entries.values()].filter(entry => !pagedIds.has(entry.id));
+  const nextPages = pages.map(page => {
+    if (page.every(entry => entries.get(entry.id) === entry)) {
+      return page;
+    }
+    const currentEntries = page.flatMap(entry => entries.get(entry.id) ?? []);
+    const nextPage = takePage(currentEntries);
+    unassignedEntries.push(...currentEntries);
+    return nextPage;
+  });
+  if (unassignedEntries.length > 0) {
+    unassignedEntries.unshift(...(nextPages.pop() ?? []));
+  }
+  while (unassignedEntries.length > 0) {
+    nextPages.push(takePage(unassignedEntries));
+  }
+  return nextPages;
+}
+
+/** AES-GCM proves that this app wrote the value, so it is not validated again. */
+async function readIntactValue<Value>(
+  encryptedStorage: EncryptedStorage,
+  name: string,
+): Promise<Value | null> {
+  try {
+    return await encryptedStorage.readValue(name, z.custom<Value>());
+  } catch (error) {
+    // A storage failure may be temporary. Any other failure means that the value is damaged.
+    if (getErrorCode(error) === 'storage_failed') {
+      throw error;
+    }
+    return null;
+  }
+}
+
+/** The stored values are `<storeName>/manifest` and `<storeName>/page/<index>`. */
+export async function openPagedStore<Metadata, Entry extends { id: string }>(
+  encryptedStorage: EncryptedStorage,
+  storeName: string,
+): Promise<PagedStore<Metadata, Entry>> {
+  const manifestName = `${storeName}/manifest`;
+  const getPageName = (index: number) => `${storeName}/page/${index}`;
+
+  const manifest = await readIntactValue<Manifest<Metadata>>(encryptedStorage, manifestName);
+  const readPages = await Promise.all(
+    Array.from({ length: manifest?.page_count ?? 0 }, (_value, index) =>
+      readIntactValue<Entry[]>(encryptedStorage, getPageName(index)),
+    ),
+  );
+  const intactPages = readPages.filter(page => page !== null);
+  const isIntact = manifest !== null && intactPages.length === readPages.length;
+  // After damage no page counts as stored, so the next write replaces them all.
+  let storedPages = isIntact ? intactPages : [];
+
+  return {
+    initialMetadata: isIntact ? manifest.metadata : null,
+    initialEntries: new Map(intactPages.flat().map(entry => [entry.id, entry])),
+    async writeEntries(metadata, entries) {
+      const pages = assignPages(storedPages, entries);
+      const values: Record<string, unknown> = {
+        [manifestName]: { metadata, page_count: pages.length } satisfies Manifest<Metadata>,
+      };
+      pages.forEach((page, index) => {
+        if (page !== storedPages[index]) {
+          values[getPageName(index)] = page;
+        }
+      });
+      await encryptedStorage.writeValues(values);
+      storedPages = pages;
+    },
+  };
+}
