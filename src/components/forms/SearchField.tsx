@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../buttons/IconButton';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also the field's accessibility label. */
+  placeholder: string;
+  autoFocus?: boolean;
+}
+
+export function SearchField(props: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...props}
+      role="searchbox"
+      label={props.placeholder}
+      isLabelHidden
+      icon="magnify"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        props.value !== '' && (
+          <IconButton
+            variant="plain"
+            icon="close-circle"
+            label={t('common.clearSearch')}
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}

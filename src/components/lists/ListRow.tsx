@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '../../theme';
+import { Icon } from '../basic/Icon';
+import { Text } from '../basic/Text';
+import { Touchable } from '../basic/Touchable';
+import { RowContent, type RowContentProps } from './RowContent';
+
+interface ListRowProps extends RowContentProps {
+  value?: string | null;
+  /** Shown below `value`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  /** Marks the row whose detail is open beside the list. */
+  isSelected?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  value,
+  trailing,
+  onPress,
+  hasChevron = onPress !== undefined && !value && !trailing,
+  isSelected = false,
+  accessibilityLabel,
+  ...contentProps
+}: ListRowProps) {
+  const { colors } = useAppTheme();
+  const aside = Boolean(value || trailing) && (
+    <View style={styles.aside}>
+      {value ? (
+        <Text variant="rowTitle" isTabular>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </View>
+  );
+  const content = (
+    <RowContent
+      {...contentProps}
+      aside={aside}
+      accessory={hasChevron && <Icon name="chevron-right" size={20} />}
+    />
+  );
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-label={accessibilityLabel}
+      disabled={contentProps.isDisabled}
+      onPress={onPress}
+      style={isSelected && { backgroundColor: colors.primaryContainer }}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  aside: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+});

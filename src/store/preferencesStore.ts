@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { showToast } from '../components/feedback/Toast';
+import type { Language } from '../domain/language';
+import { getErrorMessage } from '../i18n/errorMessages';
+import type { Preferences, PreferencesState } from '../services/preferences/preferencesTypes';
+import { useAppServices } from './appContext';
+
+export function usePreferences<Value>(selector: (state: PreferencesState) => Value): Value {
+  return useStore(useAppServices().preferences.state, selector);
+}
+
+export function useLanguage(): Language {
+  return usePreferences(state => state.language);
+}
+
+export function usePreferenceActions() {
+  const { t } = useTranslation();
+  const { preferences } = useAppServices();
+  return {
+    updatePreferences: (changes: Partial<Preferences>): void => {
+      preferences.updatePreferences(changes).catch((error: unknown) => {
+        showToast(getErrorMessage(t, error), { tone: 'error' });
+      });
+    },
+  };
+}
