@@ -20,3 +20,9 @@ export async function fetchInboxMessages(
 export function parseSignInCode(message: Pick<InboxMessage, 'text'>): string | null {
   return /(?:^|\s)(\d{6})[.।]?(?:\s|$)/.exec(message.text)?.[1] ?? null;
 }
+
+/** Resolves to the newest code that was mailed to `recipient`, or to null if there is none. */
+export async function fetchSignInCode(inboxUrl: string, recipient: string): Promise<string | null> {
+  const messages = await fetchInboxMessages(inboxUrl, recipient);
+  return messages.map(parseSignInCode).find(code => code !== null) ?? null;
+}

@@ -26,3 +26,14 @@ export function createManualClock(startTime: Timestamp = TEST_START_TIME): Manua
     },
   };
 }
+
+/** Follows the system's clock, for data that a browser or the Functions emulator also uses. */
+export function createRunningClock(): ManualClock {
+  const offset = createManualClock(0);
+  return {
+    getTime: () => Date.now() + offset.getTime(),
+    getMonotonicTime: () => performance.now() + offset.getMonotonicTime(),
+    advanceTime: offset.advanceTime,
+    setTime: time => offset.setTime(time - Date.now()),
+  };
+}

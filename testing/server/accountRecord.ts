@@ -8,7 +8,7 @@ import { DAY_MS } from '../../src/domain/primitives';
 import type { TestServer } from './testServer';
 
 export function createTestEmail(name = 'user'): string {
-  return `${name.toLowerCase().replace(/\W+/g, '.')}.${randomUUID().slice(0, 8)}@example.com`;
+  return `${name.toLowerCase().replace(/\W/g, '') || 'user'}.${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Stores the plan directly. Premium lasts a year from the server's current time. */
