@@ -2,6 +2,7 @@ import type { FirebaseConfig } from '../src/api/firebaseConfig';
 
 const BASE_PORTS = {
   web: 5173,
+  metro: 8081,
   firestore: 8080,
   auth: 9099,
   functions: 5001,

@@ -10,9 +10,9 @@ function readPortOffset(): number {
   return portOffset;
 }
 
-/** The servers of `npm run dev`. */
+/** The servers of `npm run dev`. A physical iPhone needs `SANDOOK_HOST` set to a LAN address. */
 export function getDevEnvironment(): LocalEnvironment {
-  return createLocalEnvironment(readPortOffset());
+  return createLocalEnvironment(readPortOffset(), process.env.SANDOOK_HOST);
 }
 
 /** The servers of the tests, which run beside those of `npm run dev`. */

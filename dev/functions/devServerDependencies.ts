@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { ServerDependencies } from '../../functions/src/context';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
+import { fakeReceiptVerifier } from '../billing/fakeReceiptVerifier';
 import type { LocalEnvironment } from '../localEnvironment';
 
 export function createDevServerDependencies(
@@ -19,7 +20,7 @@ export function createDevServerDependencies(
       credentials: null,
       from: 'Sandook <no-reply@sandook.test>',
     })),
-    receiptVerifier: null,
+    receiptVerifier: fakeReceiptVerifier,
     getTime: Date.now,
     getSigningSecret: () => 'signing-secret-for-local-emulators',
     getWebAppUrl: () => environment.webUrl,

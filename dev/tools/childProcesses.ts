@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 
 export interface BackgroundProcess {
   child: ChildProcessByStdio<null, Readable, Readable>;
-  /** Resolves when the process has exited, whatever ended it. */
+  /** Resolves when the process exits. Rejects if it could not start. */
   exited: Promise<unknown>;
   stopProcess(): Promise<void>;
 }
@@ -29,7 +29,7 @@ export function startBackgroundProcess(
     exited,
     async stopProcess() {
       child.kill('SIGINT');
-      await exited;
+      await Promise.allSettled([exited]);
     },
   };
 }
@@ -41,4 +41,11 @@ export function waitForStopSignal(): Promise<void> {
       process.on(signal, () => resolve());
     }
   });
+}
+
+export function isResponding(url: string): Promise<boolean> {
+  return fetch(url).then(
+    response => response.ok,
+    () => false,
+  );
 }

@@ -59,7 +59,7 @@ export async function startBackend(
   const functionsDirectory = `${outputDirectory}/functions`;
   const logPath = `${outputDirectory}/emulators.log`;
   await startInbox(environment);
-  await watchDevFunctions(environment.portOffset, functionsDirectory);
+  await watchDevFunctions(environment, functionsDirectory);
 
   const args = [
     'emulators:start',

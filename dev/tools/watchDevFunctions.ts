@@ -5,12 +5,13 @@ import { context, type OutputFile } from 'esbuild';
 
 import { functionsBundleOptions } from '../../functions/bundleOptions';
 import manifest from '../../functions/package.json';
+import type { LocalEnvironment } from '../localEnvironment';
 
 /** Each new bundle restarts the emulator's workers, so a burst of edits yields one rebuild. */
 const REBUILD_DELAY_MS = Number(process.env.SANDOOK_REBUILD_DELAY_MS ?? 500);
 
 /** Keeps a bundle of `dev/functions` in `outputDirectory`. A compile error keeps the last one. */
-export async function watchDevFunctions(portOffset: number, outputDirectory: string) {
+export async function watchDevFunctions(environment: LocalEnvironment, outputDirectory: string) {
   const engines = { node: process.versions.node.split('.')[0] };
   mkdirSync(join(outputDirectory, 'lib'), { recursive: true });
   writeFileSync(join(outputDirectory, 'package.json'), JSON.stringify({ ...manifest, engines }));
@@ -27,7 +28,7 @@ export async function watchDevFunctions(portOffset: number, outputDirectory: str
     ...functionsBundleOptions,
     entryPoints: ['dev/functions/index.ts'],
     outfile: join(outputDirectory, manifest.main),
-    define: { 'process.env.PORT_OFFSET': JSON.stringify(String(portOffset)) },
+    define: { LOCAL_ENVIRONMENT: JSON.stringify(environment) },
     write: false,
     plugins: [
       {

@@ -7,19 +7,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { getTestEnvironment } from '../nodeEnvironment';
-import { waitForStopSignal } from './childProcesses';
+import { isResponding, waitForStopSignal } from './childProcesses';
 import { runScript } from './runScript';
 import { startBackend } from './startBackend';
 
 const environment = getTestEnvironment();
 const [command, ...args] = process.argv.slice(2);
-
-function isBackendRunning(): Promise<boolean> {
-  return fetch(environment.inboxUrl).then(
-    response => response.ok,
-    () => false,
-  );
-}
 
 async function runCommand(executable: string): Promise<number> {
   const child = spawn(executable, args, { stdio: 'inherit' });
@@ -28,7 +21,7 @@ async function runCommand(executable: string): Promise<number> {
 }
 
 runScript(async () => {
-  if (command !== undefined && (await isBackendRunning())) {
+  if (command !== undefined && (await isResponding(environment.inboxUrl))) {
     return runCommand(command);
   }
   const interrupted = waitForStopSignal().then(() => 130);

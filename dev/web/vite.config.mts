@@ -4,16 +4,16 @@ import { createBaseConfig } from '../../vite.config.mjs';
 import { getDevEnvironment, getTestEnvironment } from '../nodeEnvironment';
 
 // `npm run dev` serves this page. The browser tests build it, for their own emulators.
-export default defineConfig(({ command, mode }) => {
-  const { host, ports, portOffset } =
-    command === 'serve' ? getDevEnvironment() : getTestEnvironment();
+export default defineConfig(({ command, mode, isPreview }) => {
+  const isDevServer = command === 'serve' && !isPreview;
+  const environment = isDevServer ? getDevEnvironment() : getTestEnvironment();
   return mergeConfig(createBaseConfig(mode), {
     root: import.meta.dirname,
     define: {
-      PORT_OFFSET: portOffset,
-      SHOWS_DEV_CONTROLS: command === 'serve',
+      LOCAL_ENVIRONMENT: JSON.stringify(environment),
+      SHOWS_DEV_CONTROLS: isDevServer,
     },
-    server: { host, port: ports.web, strictPort: true },
+    server: { host: environment.host, port: environment.ports.web, strictPort: true },
     build: { reportCompressedSize: false },
   });
 });

@@ -1,0 +1,30 @@
+import type { Persistence } from 'firebase/auth';
+
+import { version } from '../package.json';
+import { createFirebaseApi } from '../src/api/firebaseApi';
+import type { AppDependencies } from '../src/appDependencies';
+import { createBillingService } from '../src/services/billing/createBillingService';
+import { createFakeStoreClient } from './billing/fakeStoreClient';
+import type { LocalEnvironment } from './localEnvironment';
+
+/** What both dev entries hand to the app in addition to their platform's adapters. */
+export function createDevServices(
+  environment: LocalEnvironment,
+  persistence: Persistence,
+): Pick<AppDependencies, 'config' | 'api' | 'billing'> {
+  const api = createFirebaseApi({
+    config: environment.firebaseConfig,
+    persistence,
+    emulators: environment,
+  });
+  return {
+    config: {
+      appVersion: version,
+      storeListingUrl: null,
+      feedbackEmail: 'feedback@sandook.test',
+      webAppUrl: environment.webUrl,
+    },
+    api,
+    billing: createBillingService(api, createFakeStoreClient()),
+  };
+}
