@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteApp, getApp, getApps, setLogLevel } from 'firebase/app';
+import { deleteApp, getApp, getApps } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   getAuth,
   inMemoryPersistence,
   signInAnonymously,
 } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 
 import { fetchSignInCode } from '../../dev/inbox/inboxClient';
 import { getTestEnvironment } from '../../dev/nodeEnvironment';
