@@ -7,6 +7,35 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!@scure|@noble)'],
 };
 
+const nativeProject = {
+  preset: '@react-native/jest-preset',
+  modulePathIgnorePatterns: IGNORED_DIRECTORIES,
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/jest/setUpNativeTests.js'],
+  transform: {
+    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.(png|jpg|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!react-native|@react-native|@react-navigation|@shopify/flash-list|@scure|@noble)',
+  ],
+};
+
+/** Runs the real native adapters over fake native modules, with `platform`'s files and values. */
+function createPhoneProject(platform) {
+  return {
+    ...nativeProject,
+    displayName: platform,
+    testMatch: ['**/*.phone.test.tsx'],
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    setupFilesAfterEnv: [
+      ...nativeProject.setupFilesAfterEnv,
+      '<rootDir>/testing/phone/setUpFakePhone.ts',
+    ],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -16,21 +45,12 @@ module.exports = {
       testMatch: ['**/*.test.ts', '!**/*.server.test.ts'],
     },
     {
+      ...nativeProject,
       displayName: 'native',
-      preset: '@react-native/jest-preset',
-      testMatch: ['**/*.test.tsx'],
-      modulePathIgnorePatterns: IGNORED_DIRECTORIES,
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/testing/jest/setUpNativeTests.js'],
-      transform: {
-        '\\.(m?js|tsx?)$': 'babel-jest',
-        '\\.(png|jpg|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
-      },
-      transformIgnorePatterns: [
-        '/node_modules/(?!react-native|@react-native|@react-navigation|@shopify/flash-list|@scure|@noble)',
-      ],
+      testMatch: ['**/*.test.tsx', '!**/*.phone.test.tsx'],
     },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
     {
       ...nodeProject,
       displayName: 'server',
