@@ -1,0 +1,44 @@
+/** The entry of debug builds on Android and iOS. It talks to the servers of `npm run dev`. */
+import { AppRegistry, NativeModules, type TurboModule } from 'react-native';
+
+import { name as appName } from '../../app.json';
+import { createNativePersistence } from '../../src/api/nativePersistence';
+import { App } from '../../src/App';
+import { createNativePlatform } from '../../src/platform/native/createNativePlatform';
+import { DevControls } from '../controls/DevControls';
+import { createDevServices } from '../createDevServices';
+import { createLocalEnvironment } from '../localEnvironment';
+
+interface SourceCodeModule extends TurboModule {
+  getConstants(): { scriptURL: string };
+}
+
+/**
+ * The emulators run on the computer that serves the bundle. Its address is 10.0.2.2 in Android's
+ * emulator, localhost in the iOS simulator or over USB on Android, and a LAN address on an iPhone.
+ */
+function getMetroHost(): string {
+  const { scriptURL } = (NativeModules.SourceCode as SourceCodeModule).getConstants();
+  const host = /^https?:\/\/([^:/]+)/.exec(scriptURL)?.[1];
+  if (host === undefined) {
+    throw new Error(`The bundle came from ${scriptURL}, not from Metro. Run "npm run metro".`);
+  }
+  return host === 'localhost' ? '127.0.0.1' : host;
+}
+
+const environment = createLocalEnvironment(0, getMetroHost());
+
+const dependencies = {
+  ...createNativePlatform(),
+  ...createDevServices(environment, createNativePersistence()),
+};
+
+function Root() {
+  return (
+    <App dependencies={dependencies}>
+      <DevControls environment={environment} />
+    </App>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,63 @@
+/** Builds the release bundle of both platforms and compiles each to Hermes bytecode, as a check. */
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const PLATFORMS = ['android', 'ios'];
+const FORBIDDEN_DIRECTORIES = ['dev', 'testing', 'e2e', 'web', 'functions', 'src/platform/web'];
+
+/** These bundles are never shipped, so the check needs no Firebase project. */
+const PLACEHOLDER_SETTINGS = {
+  FIREBASE_API_KEY: 'bundle-check',
+  FIREBASE_PROJECT_ID: 'demo-bundle-check',
+  FIREBASE_APP_ID: 'bundle-check',
+};
+
+function buildBundle(platform: string, bundlePath: string) {
+  execFileSync(
+    'react-native',
+    [
+      'bundle',
+      `--platform=${platform}`,
+      '--entry-file=index.js',
+      '--dev=false',
+      // Gradle and Xcode also leave minification to Hermes.
+      '--minify=false',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+    ],
+    { stdio: 'inherit', env: { ...process.env, ...PLACEHOLDER_SETTINGS } },
+  );
+}
+
+function assertNoForbiddenSources(bundlePath: string) {
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
+  if (!sources.includes(path.resolve('index.js'))) {
+    throw new Error(`${bundlePath}.map does not list index.js by its absolute path`);
+  }
+  const forbiddenSources = sources.filter(source =>
+    FORBIDDEN_DIRECTORIES.some(directory => source.startsWith(path.resolve(directory) + path.sep)),
+  );
+  if (forbiddenSources.length > 0) {
+    throw new Error(`${bundlePath} contains:\n${forbiddenSources.join('\n')}`);
+  }
+}
+
+function compileBytecode(bundlePath: string) {
+  const binaryDirectory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+  const compilerPath = `node_modules/hermes-compiler/hermesc/${binaryDirectory}/hermesc`;
+  execFileSync(compilerPath, ['-emit-binary', '-w', '-out', `${bundlePath}.hbc`, bundlePath], {
+    stdio: 'inherit',
+  });
+}
+
+mkdirSync('build/phone', { recursive: true });
+for (const platform of PLATFORMS) {
+  const bundlePath = `build/phone/${platform}.bundle`;
+  buildBundle(platform, bundlePath);
+  assertNoForbiddenSources(bundlePath);
+  compileBytecode(bundlePath);
+  console.log(`${platform}: compiled ${bundlePath}.hbc`);
+}
