@@ -4,14 +4,15 @@ import { version } from '../package.json';
 import { createFirebaseApi } from '../src/api/firebaseApi';
 import type { AppDependencies } from '../src/appDependencies';
 import { createBillingService } from '../src/services/billing/createBillingService';
-import { createFakeStoreClient } from './billing/fakeStoreClient';
+import { devStoreClient } from './billing/fakeStoreClient';
 import type { LocalEnvironment } from './localEnvironment';
+import { fakeReviewPrompt } from './rating/FakeReviewPrompt';
 
 /** What both dev entries hand to the app in addition to their platform's adapters. */
 export function createDevServices(
   environment: LocalEnvironment,
   persistence: Persistence,
-): Pick<AppDependencies, 'config' | 'api' | 'billing'> {
+): Pick<AppDependencies, 'config' | 'api' | 'billing' | 'reviewPrompt'> {
   const api = createFirebaseApi({
     config: environment.firebaseConfig,
     persistence,
@@ -20,11 +21,12 @@ export function createDevServices(
   return {
     config: {
       appVersion: version,
-      storeListingUrl: null,
+      storeListingUrl: 'https://store.sandook.test/listing',
       feedbackEmail: 'feedback@sandook.test',
       webAppUrl: environment.webUrl,
     },
     api,
-    billing: createBillingService(api, createFakeStoreClient()),
+    billing: createBillingService(api, devStoreClient),
+    reviewPrompt: fakeReviewPrompt,
   };
 }

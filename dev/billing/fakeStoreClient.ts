@@ -42,3 +42,6 @@ export function createFakeStoreClient(): FakeStoreClient {
   };
   return client;
 }
+
+/** The store of the dev entries, which the dev controls script. */
+export const devStoreClient = createFakeStoreClient();

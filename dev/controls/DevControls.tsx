@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
+import { BillingControls } from '../billing/BillingControls';
 import type { LocalEnvironment } from '../localEnvironment';
 import { DEV_COLORS, DevButton, DevSection, DevText } from './controlParts';
 import { TestLoginControls } from './TestLoginControls';
@@ -39,6 +40,7 @@ export function DevControls({ environment, children }: DevControlsProps) {
               </DevText>
             </DevSection>
             <TestLoginControls inboxUrl={environment.inboxUrl} onSignedIn={closePanel} />
+            <BillingControls />
             {children}
             <DevButton label="Close" onPress={closePanel} />
           </ScrollView>

@@ -5,6 +5,7 @@ import { renderApp } from '../../web/renderApp';
 import { DevControls } from '../controls/DevControls';
 import { createDevServices } from '../createDevServices';
 import type { LocalEnvironment } from '../localEnvironment';
+import { FakeReviewPrompt } from '../rating/FakeReviewPrompt';
 
 // Defined by `vite.config.mts`.
 declare const LOCAL_ENVIRONMENT: LocalEnvironment;
@@ -24,7 +25,10 @@ async function startApp(): Promise<void> {
   }
   renderApp(
     { ...platform, ...createDevServices(LOCAL_ENVIRONMENT, indexedDBLocalPersistence) },
-    SHOWS_DEV_CONTROLS && <DevControls environment={LOCAL_ENVIRONMENT} />,
+    <>
+      {SHOWS_DEV_CONTROLS && <DevControls environment={LOCAL_ENVIRONMENT} />}
+      <FakeReviewPrompt />
+    </>,
   );
 }
 

@@ -7,6 +7,9 @@ import { renewSession } from './account/renewSession';
 import { requestSignInCode } from './account/requestSignInCode';
 import { signIn } from './account/signIn';
 import { verifySignInCode } from './account/verifySignInCode';
+import { getBillingStatusHandler } from './billing/getBillingStatus';
+import { startTrialHandler } from './billing/startTrial';
+import { verifyPurchaseHandler } from './billing/verifyPurchase';
 import type { OperationHandler } from './defineHandler';
 import { beginDocumentUpload } from './documents/beginDocumentUpload';
 import { cancelDocumentUpload } from './documents/cancelDocumentUpload';
@@ -16,6 +19,8 @@ import { downloadDocumentChunk } from './documents/downloadDocumentChunk';
 import { restoreDocument } from './documents/restoreDocument';
 import { updateDocument } from './documents/updateDocument';
 import { uploadDocumentChunk } from './documents/uploadDocumentChunk';
+import { claimRatingPromptHandler } from './rating/claimRatingPrompt';
+import { releaseRatingPromptHandler } from './rating/releaseRatingPrompt';
 import { acceptInvitationHandler } from './sharing/acceptInvitation';
 import { approveEmergencyAccessHandler } from './sharing/approveEmergencyAccess';
 import { closeEmergencyAccessHandler } from './sharing/closeEmergencyAccess';
@@ -85,4 +90,10 @@ export const handlers: OperationHandler[] = [
   updateDocument,
   uploadDocumentChunk,
   // Billing
+  getBillingStatusHandler,
+  startTrialHandler,
+  verifyPurchaseHandler,
+  // Rating prompt
+  claimRatingPromptHandler,
+  releaseRatingPromptHandler,
 ];

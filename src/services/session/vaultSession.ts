@@ -1,6 +1,8 @@
 import type { ServiceDependencies } from '../../appDependencies';
 import { createDocumentService } from '../documents/documentService';
 import type { DocumentService } from '../documents/documentTypes';
+import { connectRatingPrompt } from '../rating/connectRatingPrompt';
+import type { RatingPromptService } from '../rating/ratingPromptService';
 import { createSharingService } from '../sharing/sharingService';
 import type { SharingService } from '../sharing/sharingTypes';
 import { createPrivateStateService } from '../sync/privateStateService';
@@ -23,6 +25,7 @@ export interface VaultSession {
   vault: VaultService;
   sharing: SharingService;
   documents: DocumentService;
+  ratingPrompt: RatingPromptService;
   /** Ends timers, listeners and storage writes. */
   close(): void;
 }
@@ -41,7 +44,7 @@ async function startServices(context: SessionContext): Promise<Omit<VaultSession
   ]);
   const services = { sync, replica, privateState, vault, sharing, documents };
   sync.startSyncing(() => runSyncPass(context, services));
-  return { context, ...services };
+  return { context, ...services, ratingPrompt: connectRatingPrompt(context, services) };
 }
 
 /** Resolves from the device's cache, without the network. The first sync follows by itself. */

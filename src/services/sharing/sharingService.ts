@@ -83,6 +83,7 @@ export async function createSharingService(
   const peerKeys = createPeerKeys(session, privateState);
   const repository = await createShareRepository(session, sync, peerKeys);
   const context: SharingContext = { ...session, sync, replica, peerKeys, repository };
+  const creationListeners = new Set<() => void>();
   await repository.resolveShares();
 
   function createAction(operation: typeof leaveShareOperation) {
@@ -92,7 +93,15 @@ export async function createSharingService(
 
   return {
     state: repository.state,
-    createShare: (granteeEmail, terms) => createShare(context, granteeEmail, terms),
+    async createShare(granteeEmail, terms) {
+      const shareId = await createShare(context, granteeEmail, terms);
+      creationListeners.forEach(listener => listener());
+      return shareId;
+    },
+    subscribeToCreatedShares(listener) {
+      creationListeners.add(listener);
+      return () => creationListeners.delete(listener);
+    },
     updateShare: (shareId, terms) => updateShare(context, shareId, terms),
     resendInvitation: createAction(resendInvitationOperation),
     revokeShare: shareId => revokeShare(context, shareId),

@@ -1,4 +1,5 @@
 import type { ShareEvent, ShareRecord, ShareTerms } from '../../domain/shareRecords';
+import type { Unsubscribe } from '../../platform/types';
 import type { ObservableState } from '../observableState';
 
 export type ShareStatus =
@@ -40,6 +41,8 @@ export interface SharingService {
   state: ObservableState<SharingState>;
   /** Resolves to the share's id. */
   createShare(granteeEmail: string, terms: ShareTerms): Promise<string>;
+  /** Calls `listener` each time this device has set up a share. */
+  subscribeToCreatedShares(listener: () => void): Unsubscribe;
   updateShare(shareId: string, terms: ShareTerms): Promise<void>;
   resendInvitation(shareId: string): Promise<void>;
   /** Also cancels a pending invitation. */

@@ -1,0 +1,34 @@
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { RecoveryCheckScreen } from '../screens/Recovery/RecoveryCheckScreen';
+import { RecoveryPhraseScreen } from '../screens/Recovery/RecoveryPhraseScreen';
+import { PlanScreen } from '../screens/Plan/PlanScreen';
+import { AboutScreen } from '../screens/Settings/AboutScreen';
+import { ChangePinScreen } from '../screens/Settings/ChangePinScreen';
+import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
+import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
+import { useAppTheme } from '../theme';
+import { createSplitStackNavigator } from './createSplitStackNavigator';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createSplitStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const { animation } = useAppTheme();
+  const isWideLayout = useIsWideLayout();
+  const isAnimated = animation.scale > 0 && !isWideLayout;
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isAnimated ? 'default' : 'none' }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+      <Stack.Screen name="RecoveryPhrase" component={RecoveryPhraseScreen} />
+      <Stack.Screen name="RecoveryCheck" component={RecoveryCheckScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </Stack.Navigator>
+  );
+}

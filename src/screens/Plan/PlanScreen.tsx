@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+
+import { CardGroup, ListRow, Notice, Screen, Section } from '../../components';
+import { showToast, SkeletonList } from '../../components';
+import type { RootScreenProps } from '../../navigation/types';
+import { type BillingAction, useBillingOptions } from '../../store/billingStore';
+import { usePlanUsage } from '../../store/syncStore';
+import { PlanActions } from './PlanActions';
+import { PlanComparison } from './PlanComparison';
+import { PlanHero } from './PlanHero';
+import { UsageMeters } from './UsageMeters';
+import { usePlanSummary } from './usePlanSummary';
+
+function LimitNotice({ limit }: { limit: 'assets' | 'shares' }) {
+  const { t } = useTranslation();
+  const usage = usePlanUsage();
+  const hasRoom = limit === 'assets' ? usage.canAddAsset : usage.canAddShare;
+  if (hasRoom) {
+    return null;
+  }
+  const count = limit === 'assets' ? usage.assetLimit : usage.shareLimit;
+  return (
+    <Notice
+      tone="warning"
+      title={t(`plan.limit.${limit}.title`, { count })}
+      message={t(`plan.limit.${limit}.${usage.plan}`)}
+    />
+  );
+}
+
+export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>) {
+  const { t } = useTranslation();
+  const summary = usePlanSummary();
+  const options = useBillingOptions();
+  const limit = route.params?.limit;
+  const isSubscribed = summary?.period.name === 'subscription';
+  const hasActions = !isSubscribed || Boolean(options.offer);
+
+  function handleComplete(action: BillingAction) {
+    showToast(t(`plan.success.${action}`));
+    if (limit !== undefined) {
+      navigation.goBack();
+    }
+  }
+
+  if (summary === null) {
+    return (
+      <Screen title={t('plan.title')}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('plan.title')}
+      footer={
+        hasActions ? (
+          <PlanActions options={options} isSubscribed={isSubscribed} onComplete={handleComplete} />
+        ) : undefined
+      }
+    >
+      {limit !== undefined && <LimitNotice limit={limit} />}
+      <PlanHero summary={summary} />
+      <UsageMeters />
+      <PlanComparison />
+      <Section title={t('plan.terms.title')}>
+        <CardGroup>
+          <ListRow
+            icon="gift-outline"
+            title={t('plan.terms.trial.title')}
+            subtitle={t('plan.terms.trial.description')}
+          />
+          <ListRow
+            icon="calendar-remove-outline"
+            title={t('plan.terms.cancel.title')}
+            subtitle={t('plan.terms.cancel.description')}
+          />
+          <ListRow
+            icon="shield-check-outline"
+            title={t('plan.terms.downgrade.title')}
+            subtitle={t('plan.terms.downgrade.description')}
+          />
+        </CardGroup>
+      </Section>
+    </Screen>
+  );
+}

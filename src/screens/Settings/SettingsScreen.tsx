@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { CardGroup, ListRow, Screen, Section } from '../../components';
+import { PlanRow } from '../Plan/PlanRow';
+import { DisplaySettingsGroup } from './DisplaySettingsGroup';
+import { ProfileCard } from './ProfileCard';
+import { SupportSettingsGroup } from './SupportSettingsGroup';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen variant="tab" title={t('navigation.pages.Settings')}>
+      <ProfileCard />
+      <Section title={t('settings.vault.title')} icon="safe-square-outline">
+        <CardGroup>
+          <PlanRow />
+          <ListRow
+            icon="delete-restore"
+            title={t('settings.vault.deleted')}
+            subtitle={t('settings.vault.deletedHint')}
+            onPress={() => navigation.navigate('DeletedRecords')}
+          />
+        </CardGroup>
+      </Section>
+      <DisplaySettingsGroup />
+      <SupportSettingsGroup />
+    </Screen>
+  );
+}
