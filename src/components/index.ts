@@ -1,3 +1,4 @@
+export { AmountText } from './basic/AmountText';
 export { Avatar } from './basic/Avatar';
 export { Badge } from './basic/Badge';
 export { Icon, type IconName } from './basic/Icon';

@@ -1,4 +1,6 @@
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { DocumentDetailScreen } from '../screens/Documents/DocumentDetailScreen';
+import { DocumentViewerScreen } from '../screens/Documents/DocumentViewerScreen';
 import { RecoveryCheckScreen } from '../screens/Recovery/RecoveryCheckScreen';
 import { RecoveryPhraseScreen } from '../screens/Recovery/RecoveryPhraseScreen';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
@@ -22,6 +24,8 @@ export function RootNavigator() {
       screenOptions={{ headerShown: false, animation: isAnimated ? 'default' : 'none' }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
+      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

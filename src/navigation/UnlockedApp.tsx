@@ -9,6 +9,7 @@ import { hideMessage } from 'react-native-flash-message';
 import { useStore } from 'zustand';
 
 import { OfflineContext } from '../hooks/useIsOffline';
+import { AddDocumentSheet } from '../screens/Documents/intake/AddDocumentSheet';
 import { useVaultSession } from '../store/appContext';
 import { useAppTheme } from '../theme';
 import { linking } from './linking';
@@ -71,6 +72,7 @@ export function UnlockedApp({ stateCache }: { stateCache: NavigationStateCache }
         onStateChange={stateCache.saveState}
       >
         <RootNavigator />
+        <AddDocumentSheet />
       </NavigationContainer>
     </OfflineContext>
   );

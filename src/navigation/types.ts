@@ -1,11 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CategoryId } from '../domain/items/categories/categoryTypes';
 import type { ItemCategory, ItemKind } from '../domain/records';
 
 /** Parameters appear in the web app's URLs, so they hold ids and enums, never vault content. */
 export type TabParamList = {
-  Vault: undefined;
+  Vault: { kind?: ItemKind; categoryId?: CategoryId } | undefined;
   Documents: undefined;
   Family: { section?: 'sharing' | 'shared_with_me' } | undefined;
   Settings: undefined;
@@ -49,6 +50,12 @@ export type RootStackParamList = {
   Backup: undefined;
 
   // Settings
+  Privacy: undefined;
+  About: undefined;
+  ChangePin: undefined;
+  RecoveryPhrase: undefined;
+  RecoveryCheck: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

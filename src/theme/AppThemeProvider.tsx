@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
-import type { ThemeMode } from '../services/preferences/preferencesTypes';
+import type { ThemeMode } from '../domain/themeMode';
 import { createAppTheme } from './createAppTheme';
 
 function useIsMotionReduced(): boolean {

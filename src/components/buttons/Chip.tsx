@@ -106,6 +106,11 @@ const createStyles = ({ colors }: AppTheme) =>
       backgroundColor: colors.brandShade,
     },
     wrappedRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-    scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+    scroller: {
+      flexGrow: 0,
+      flexShrink: 0,
+      marginHorizontal: -spacing.lg,
+      marginVertical: -spacing.xs,
+    },
     scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   });

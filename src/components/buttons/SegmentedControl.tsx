@@ -6,6 +6,9 @@ import { Text } from '../basic/Text';
 import { Touchable } from '../basic/Touchable';
 import { useBadgeLabel } from '../basic/useBadgeLabel';
 
+/** The part of the track that is divided equally. The rest lets a longer label take more room. */
+const EQUAL_WIDTH_PERCENT = 84;
+
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
@@ -28,6 +31,7 @@ export function SegmentedControl<Value extends string>({
           key={option.value}
           label={option.label}
           badgeCount={option.badgeCount ?? 0}
+          minWidth={`${EQUAL_WIDTH_PERCENT / options.length}%`}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -39,11 +43,12 @@ export function SegmentedControl<Value extends string>({
 interface SegmentProps {
   label: string;
   badgeCount: number;
+  minWidth: `${number}%`;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function Segment({ label, badgeCount, isSelected, onPress }: SegmentProps) {
+function Segment({ label, badgeCount, minWidth, isSelected, onPress }: SegmentProps) {
   const styles = useThemedStyles(createStyles);
   return (
     <Touchable
@@ -51,7 +56,7 @@ function Segment({ label, badgeCount, isSelected, onPress }: SegmentProps) {
       aria-label={useBadgeLabel(label, badgeCount)}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { minWidth }]}
     >
       <View style={[styles.segment, isSelected && styles.selectedSegment]}>
         <Text variant="label" color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>

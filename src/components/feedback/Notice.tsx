@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useVisibleErrorReport } from '../../hooks/visibleErrors';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '../../theme';
 import { Icon, type IconName } from '../basic/Icon';
 import { Text } from '../basic/Text';
@@ -30,6 +31,7 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, onPress, action }: NoticeProps) {
   const { tones } = useAppTheme();
   const isAlert = tone === 'error' && !onPress;
+  useVisibleErrorReport(tone === 'error');
   useAnnouncement(isAlert ? message : null);
   const noticeStyle = [styles.notice, { backgroundColor: tones[tone].background }];
   const content = (

@@ -6,6 +6,7 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { reportVisibleError } from '../../hooks/visibleErrors';
 import {
   MIN_TOUCH_SIZE,
   radii,
@@ -31,6 +32,9 @@ interface ToastOptions {
 }
 
 export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
+  if (tone === 'error') {
+    reportVisibleError();
+  }
   AccessibilityInfo.announceForAccessibility(message);
   showMessage({
     message,

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useVisibleErrorReport } from '../../hooks/visibleErrors';
 import { radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
 import { Icon, type IconName } from '../basic/Icon';
 import { Text } from '../basic/Text';
@@ -17,6 +18,7 @@ export interface FieldProps {
 
 export function FieldError({ message, id }: { message?: string | null; id?: string }) {
   const styles = useThemedStyles(createStyles);
+  useVisibleErrorReport(Boolean(message));
   useAnnouncement(message);
   if (!message) {
     return null;
@@ -51,7 +53,11 @@ export function Field({
         </Text>
       )}
       <View
-        style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          Boolean(error) && [styles.invalidBox, isFocused && styles.focusedInvalidBox],
+        ]}
       >
         {icon && (
           <View style={styles.icon}>
@@ -84,6 +90,7 @@ const createStyles = ({ colors }: AppTheme) =>
     },
     focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
     invalidBox: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+    focusedInvalidBox: { boxShadow: `0 0 0 2px ${colors.error}` },
     icon: { marginLeft: 14, marginRight: -spacing.xs },
     hint: { paddingHorizontal: spacing.xs },
     error: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
 import { Text } from '../basic/Text';
 import { GradientBackground } from './GradientBackground';
 
@@ -11,15 +11,20 @@ interface HeroCardProps extends PropsWithChildren {
 
 export function HeroCard({ children, statistics = [] }: HeroCardProps) {
   const styles = useThemedStyles(createStyles);
+  const isInRow = useWindowDimensions().fontScale <= MAX_BAR_FONT_SCALE;
   return (
     <View style={styles.card}>
       <GradientBackground variant="hero" />
       <View style={styles.disc} />
       {children}
       {statistics.length > 0 && (
-        <View style={styles.statistics}>
+        <View style={[styles.statistics, isInRow && styles.row]}>
           {statistics.map(({ label, value }, index) => (
-            <View key={label} accessible style={[styles.statistic, index > 0 && styles.divided]}>
+            <View
+              key={label}
+              accessible
+              style={[styles.statistic, isInRow && index > 0 && styles.divided]}
+            >
               <Text variant="caption" color="onBrandMuted">
                 {label}
               </Text>
@@ -53,7 +58,8 @@ const createStyles = ({ colors }: AppTheme) =>
       opacity: 0.6,
       backgroundColor: colors.brandOverlay,
     },
-    statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-    statistic: { flexGrow: 1, maxWidth: '100%' },
-    divided: { paddingLeft: spacing.md, borderLeftWidth: 1, borderColor: colors.brandDivider },
+    statistics: { gap: spacing.xs, marginTop: spacing.sm },
+    row: { flexDirection: 'row' },
+    statistic: { flexGrow: 1, flexShrink: 1 },
+    divided: { paddingLeft: 10, borderLeftWidth: 1, borderColor: colors.brandDivider },
   });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../store/appContext';
 import { spacing } from '../../theme';
@@ -28,6 +28,8 @@ export function Screen({ body = 'scroll', onRefresh, children, ...frameProps }: 
         <View style={[styles.fill, styles.content, { paddingBottom }]}>{children}</View>
       ) : (
         <BodyScrollView
+          // Lets a keyboard scroll a page that has no controls.
+          tabIndex={Platform.OS === 'web' && body === 'scroll' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.fill}

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppTheme } from '../../theme';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { spacing, useAppTheme } from '../../theme';
 import { Icon } from '../basic/Icon';
 import { Text } from '../basic/Text';
 import { Touchable } from '../basic/Touchable';
 import { RowContent, type RowContentProps } from './RowContent';
+
+/** The longest `value`, in characters, that leaves the title enough room beside it. */
+const MAX_INLINE_VALUE_LENGTH = { narrow: 6, regular: 15 };
 
 interface ListRowProps extends RowContentProps {
   value?: string | null;
@@ -28,8 +32,10 @@ export function ListRow({
   ...contentProps
 }: ListRowProps) {
   const { colors } = useAppTheme();
+  const maxInlineLength = MAX_INLINE_VALUE_LENGTH[useIsNarrowLayout() ? 'narrow' : 'regular'];
+  const isStacked = (value?.length ?? 0) > maxInlineLength;
   const aside = Boolean(value || trailing) && (
-    <View style={styles.aside}>
+    <View style={isStacked ? styles.stackedAside : styles.aside}>
       {value ? (
         <Text variant="rowTitle" isTabular>
           {value}
@@ -42,6 +48,7 @@ export function ListRow({
     <RowContent
       {...contentProps}
       aside={aside}
+      isStacked={isStacked}
       accessory={hasChevron && <Icon name="chevron-right" size={20} />}
     />
   );
@@ -63,4 +70,10 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   aside: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  stackedAside: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
 });

@@ -20,8 +20,9 @@ export interface RowContentProps {
 }
 
 interface RowSlots {
-  /** Beside the text, or below it when the row is too narrow for both. */
   aside?: ReactNode;
+  /** Puts `aside` below the text instead of beside it. */
+  isStacked?: boolean;
   /** Always at the end of the row. */
   accessory?: ReactNode;
 }
@@ -37,13 +38,14 @@ export function RowContent({
   isDestructive = false,
   isDisabled = false,
   aside,
+  isStacked = false,
   accessory,
 }: RowContentProps & RowSlots) {
   return (
     <View style={[styles.row, isDisabled && styles.disabled]}>
       {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />)}
-      <View style={styles.columns}>
-        <View style={styles.text}>
+      <View style={isStacked ? styles.stack : styles.columns}>
+        <View style={!isStacked && styles.text}>
           <Text variant="rowTitle" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={3}>
             {title}
           </Text>
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 1 },
+  stack: { flex: 1, gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   tags: { marginTop: spacing.xs },
 });

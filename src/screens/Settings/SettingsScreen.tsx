@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { CardGroup, ListRow, Screen, Section } from '../../components';
 import { PlanRow } from '../Plan/PlanRow';
+import { DangerSection } from './DangerSection';
 import { DisplaySettingsGroup } from './DisplaySettingsGroup';
 import { ProfileCard } from './ProfileCard';
+import { SecuritySection } from './SecuritySection';
 import { SupportSettingsGroup } from './SupportSettingsGroup';
 
 export function SettingsScreen() {
@@ -24,8 +26,10 @@ export function SettingsScreen() {
           />
         </CardGroup>
       </Section>
+      <SecuritySection />
       <DisplaySettingsGroup />
       <SupportSettingsGroup />
+      <DangerSection />
     </Screen>
   );
 }

@@ -3,13 +3,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ServiceDependencies } from '../../appDependencies';
 import { LANGUAGES } from '../../domain/language';
+import { THEME_MODES } from '../../domain/themeMode';
 import { selectLanguage } from '../../i18n/languages';
-import {
-  THEME_MODES,
-  type Preferences,
-  type PreferencesService,
-  type PreferencesState,
-} from './preferencesTypes';
+import type { Preferences, PreferencesService, PreferencesState } from './preferencesTypes';
 
 const STORAGE_KEY = 'preferences/v1';
 

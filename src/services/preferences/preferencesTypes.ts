@@ -1,9 +1,6 @@
 import type { Language } from '../../domain/language';
+import type { ThemeMode } from '../../domain/themeMode';
 import type { ObservableState } from '../observableState';
-
-export const THEME_MODES = ['system', 'light', 'dark'] as const;
-
-export type ThemeMode = (typeof THEME_MODES)[number];
 
 /** Settings of the device, not of the account. They apply before unlock too. */
 export interface Preferences {

@@ -1,0 +1,43 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useCallback, useState, type ReactElement } from 'react';
+
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { DocumentsScreen } from '../screens/Documents/DocumentsScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { AddSheet } from '../screens/Vault/AddSheet';
+import { VaultHomeScreen } from '../screens/Vault/VaultHomeScreen';
+import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabScene({ route, children }: { route: { key: string }; children: ReactElement }) {
+  return <TabScene routeKey={route.key}>{children}</TabScene>;
+}
+
+export function TabNavigator() {
+  const isWideLayout = useIsWideLayout();
+  const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
+  const renderTabBar = useCallback(
+    (props: BottomTabBarProps) => (
+      <TabBar {...props} onAddPress={() => setIsAddSheetVisible(true)} />
+    ),
+    [],
+  );
+  return (
+    <>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderTabScene}
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}
+      >
+        <Tab.Screen name="Vault" component={VaultHomeScreen} />
+        <Tab.Screen name="Documents" component={DocumentsScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+      <AddSheet isVisible={isAddSheetVisible} onClose={() => setIsAddSheetVisible(false)} />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import {
+  createNavigatorFactory,
+  getFocusedRouteNameFromRoute,
+  useNavigationBuilder,
+  type ParamListBase,
+  type StackActionHelpers,
+  type StackNavigationState,
+  type StackRouterOptions,
+  type TypedNavigator,
+} from '@react-navigation/native';
+import {
+  NativeStackView,
+  type NativeStackNavigationEventMap,
+  type NativeStackNavigationOptions,
+  type NativeStackNavigatorProps,
+  type NativeStackTypeBag,
+} from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../components';
+import { DetailPaneContext } from '../components/layout/ScreenFrame';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { useThemedStyles, type AppTheme } from '../theme';
+import { DetailParamsContext } from './selectedDetail';
+import { createSplitStackRouter } from './splitStackRouter';
+import { parseTabName, TAB_APPEARANCES, type TabName } from './tabs';
+
+function EmptyDetailPane({ tabName }: { tabName: TabName }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={TAB_APPEARANCES[tabName].illustration}
+      title={t(`navigation.detailPane.${tabName}`)}
+    />
+  );
+}
+
+function SplitStackNavigator(props: NativeStackNavigatorProps) {
+  const styles = useThemedStyles(createStyles);
+  const isWideLayout = useIsWideLayout();
+  const { state, descriptors, describe, navigation, render } = useNavigationBuilder<
+    StackNavigationState<ParamListBase>,
+    StackRouterOptions,
+    StackActionHelpers<ParamListBase>,
+    NativeStackNavigationOptions,
+    NativeStackNavigationEventMap
+  >(createSplitStackRouter, props);
+
+  const [tabsRoute, detailRoute] = state.routes;
+  const listDescriptor = isWideLayout && tabsRoute ? descriptors[tabsRoute.key] : undefined;
+  const stackDescriptors = { ...descriptors };
+  if (tabsRoute && listDescriptor) {
+    const tabName = parseTabName(getFocusedRouteNameFromRoute(tabsRoute));
+    stackDescriptors[tabsRoute.key] = {
+      ...listDescriptor,
+      render: () => <EmptyDetailPane tabName={tabName} />,
+    };
+  }
+
+  // The stack keeps its position in the tree, so rotating a tablet does not reset an open form.
+  return render(
+    <View style={styles.panes}>
+      {listDescriptor && (
+        <DetailParamsContext value={detailRoute?.params}>
+          <View style={styles.listPane}>{listDescriptor.render()}</View>
+        </DetailParamsContext>
+      )}
+      <DetailPaneContext value={isWideLayout}>
+        <View style={styles.stackPane}>
+          <NativeStackView {...{ state, navigation, describe }} descriptors={stackDescriptors} />
+        </View>
+      </DetailPaneContext>
+    </View>,
+  );
+}
+
+/** A native stack. In the wide layout its first screen stays on the left and the rest open beside it. */
+export function createSplitStackNavigator<ParamList extends ParamListBase>() {
+  return createNavigatorFactory(SplitStackNavigator)() as TypedNavigator<
+    NativeStackTypeBag<ParamList, undefined>,
+    undefined
+  >;
+}
+
+const createStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+    listPane: {
+      width: '42%',
+      minWidth: 490,
+      maxWidth: 600,
+      borderRightWidth: 1,
+      borderColor: colors.outlineVariant,
+    },
+    stackPane: { flex: 1 },
+  });
