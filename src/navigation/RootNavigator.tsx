@@ -8,6 +8,8 @@ import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { ChangePinScreen } from '../screens/Settings/ChangePinScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
+import { FailedMutationsScreen } from '../screens/Sync/FailedMutationsScreen';
+import { ItemHistoryScreen } from '../screens/Sync/ItemHistoryScreen';
 import { useAppTheme } from '../theme';
 import { createSplitStackNavigator } from './createSplitStackNavigator';
 import { TabNavigator } from './TabNavigator';
@@ -33,6 +35,8 @@ export function RootNavigator() {
       <Stack.Screen name="RecoveryPhrase" component={RecoveryPhraseScreen} />
       <Stack.Screen name="RecoveryCheck" component={RecoveryCheckScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="FailedMutations" component={FailedMutationsScreen} />
+      <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,8 @@
+import type { Language } from '../../../src/domain/language';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../src/domain/operations/accountOperations';
 import type { MailMessage } from '../context';
 
-export function createSignInCodeMail(to: string, code: string, language: 'en' | 'hi'): MailMessage {
+export function createSignInCodeMail(to: string, code: string, language: Language): MailMessage {
   if (language === 'hi') {
     return {
       to,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { displayNameSchema } from '../displayName';
+import { LANGUAGES } from '../language';
 import { type Base64, base64Schema, emailSchema, idSchema } from '../primitives';
 import { defineOperation } from './defineOperation';
 
@@ -11,7 +12,7 @@ export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 const keySchema = base64Schema.length(44);
 const ticketSchema = z.string().max(1024);
 
-export const signInCodeSchema = z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
+const signInCodeSchema = z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
 
 export interface SignInReply {
   custom_token: string;
@@ -23,7 +24,7 @@ export interface SignInReply {
 /** The reply is the same whether or not the address has an account. */
 export const requestSignInCodeOperation = defineOperation<null>()(
   'requestSignInCode',
-  z.object({ email: emailSchema, language: z.enum(['en', 'hi']) }),
+  z.object({ email: emailSchema, language: z.enum(LANGUAGES) }),
 );
 
 export const verifySignInCodeOperation = defineOperation<{

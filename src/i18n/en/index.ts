@@ -1,6 +1,7 @@
 import account from './account.json';
 import categories from './categories.json';
 import common from './common.json';
+import sync from './sync.json';
 import documents from './documents.json';
 import errors from './errors.json';
 import plan from './plan.json';
@@ -18,6 +19,7 @@ export const en = {
   plan,
   navigation,
   settings,
+  sync,
   platform,
   vault,
 };

@@ -1,6 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AccountSecrets } from '../../crypto/deviceUnlock';
+import type { Language } from '../../domain/language';
+import type { RecoveryPhraseError } from '../../domain/recoveryWords';
 import type { BiometricSensor } from '../../platform/types';
 import type { ObservableState } from '../observableState';
 import type { VaultSession } from '../session/vaultSession';
@@ -58,9 +60,10 @@ export interface SignedInAccount extends AccountProfile {
 }
 
 export interface SignInService {
-  requestCode(email: string, language: 'en' | 'hi'): Promise<void>;
+  requestCode(email: string, language: Language): Promise<void>;
   verifyCode(email: string, code: string): Promise<SignInTicket>;
   createRecoveryWords(): string[];
+  findPhraseError(recoveryPhrase: string): RecoveryPhraseError | null;
   registerAccount(request: RegistrationRequest): Promise<SignedInAccount>;
   restoreAccount(ticket: SignInTicket, recoveryPhrase: string): Promise<SignedInAccount>;
 }

@@ -55,6 +55,11 @@ export function createSignInService({ api, crypto }: ServiceDependencies): SignI
 
     createRecoveryWords: () => createRecoveryWords(crypto),
 
+    findPhraseError(recoveryPhrase) {
+      const result = parseRecoveryPhrase(recoveryPhrase);
+      return 'error' in result ? result.error : null;
+    },
+
     async registerAccount({ ticket, displayName, recoveryPhrase, supersedesAccount }) {
       const entropy = getPhraseEntropy(recoveryPhrase);
       // After a lost reply the server keeps the first key pair, so the reply's pair is the one to use.

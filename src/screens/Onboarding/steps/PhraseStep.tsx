@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Screen, Text } from '../../../components';
+import { RecoveryWordGrid } from '../../Recovery/components/RecoveryWordGrid';
+import type { StepProps } from '../components/StepLayout';
+
+export function PhraseStep({ onboarding }: StepProps) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('account.phrase.writeTitle')}
+      onBack={onboarding.goBack}
+      footer={
+        <Button
+          label={t('account.phrase.written')}
+          onPress={() => onboarding.pushStep('confirmWords')}
+        />
+      }
+    >
+      <Text variant="bodyLarge">{t('account.phrase.writeMessage')}</Text>
+      <Notice tone="warning" message={t('account.phrase.lossWarning')} />
+      <RecoveryWordGrid words={onboarding.draft.words} />
+      <Notice tone="primary" message={t('account.phrase.secrecyWarning')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { RecoveryPhraseField } from '../../Recovery/components/RecoveryPhraseField';
+import { useRecoveryPhraseInput } from '../../Recovery/hooks/useRecoveryPhraseInput';
+import { StepLayout, type StepProps } from '../components/StepLayout';
+import { TicketedSubmit } from '../components/TicketedSubmit';
+
+export function RestoreStep({ onboarding }: StepProps) {
+  const { t } = useTranslation();
+  const input = useRecoveryPhraseInput();
+  const restore = useAsyncAction(onboarding.submitRecoveryPhrase);
+  return (
+    <StepLayout
+      title={t('account.restore.title')}
+      message={t('account.restore.message')}
+      onBack={onboarding.goBack}
+      footer={
+        <>
+          <TicketedSubmit
+            onboarding={onboarding}
+            label={t('common.continue')}
+            action={restore}
+            onPress={() => input.submitPhrase(restore.run)}
+          />
+          <Button
+            variant="text"
+            label={t('account.restore.lost')}
+            onPress={() => onboarding.pushStep('startAgain')}
+          />
+        </>
+      }
+    >
+      <RecoveryPhraseField {...input.fieldProps} />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,12 @@
+import { AccountNotices } from '../../Recovery/AccountNotices';
+import { SyncNotices } from '../../Sync/SyncNotices';
+
+/** Each notice renders nothing unless it has something to say. The most urgent comes first. */
+export function HomeNotices() {
+  return (
+    <>
+      <SyncNotices />
+      <AccountNotices />
+    </>
+  );
+}
