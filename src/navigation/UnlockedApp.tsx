@@ -16,6 +16,7 @@ import { linking } from './linking';
 import type { NavigationStateCache } from './navigationStateCache';
 import { RootNavigator } from './RootNavigator';
 import { runIfSharedVaultsComeFirst } from './startScreen';
+import { useFailedMutationPrompt } from './useFailedMutationPrompt';
 import { useRatingPromptSignals } from './useRatingPromptSignals';
 
 function useNavigationTheme() {
@@ -37,6 +38,7 @@ export function UnlockedApp({ stateCache }: { stateCache: NavigationStateCache }
   const isOffline = useStore(session.sync.state, state => state.isOffline);
   const [initialState] = useState(stateCache.getState);
   useRatingPromptSignals(navigationRef);
+  useFailedMutationPrompt(navigationRef);
 
   // A toast can name a record, so it must not outlive the session.
   useEffect(() => () => hideMessage(), []);

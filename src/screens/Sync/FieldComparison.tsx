@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../components';
+import type { ItemContent } from '../../domain/vaultContent';
+import { radii, spacing, useAppTheme } from '../../theme';
+import { useDisplayContext } from '../Vault/hooks/useDisplayContext';
+import { listFieldDifferences } from './fieldDifferences';
+
+export interface ComparedVersion {
+  heading: string;
+  /** Who saved it and when, one line each. */
+  details: string[];
+  content: ItemContent;
+}
+
+type ColumnTone = 'info' | 'primary';
+
+function ColumnHeading({ version, tone }: { version: ComparedVersion; tone: ColumnTone }) {
+  const { tones } = useAppTheme();
+  return (
+    <View style={[styles.heading, { borderColor: tones[tone].foreground }]}>
+      <Text variant="rowTitle" tone={tone}>
+        {version.heading}
+      </Text>
+      {version.details.map(detail => (
+        <Text key={detail} variant="caption" color="onSurfaceVariant">
+          {detail}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+interface ValueCellProps {
+  heading: string;
+  text: string | undefined;
+  tone: ColumnTone;
+}
+
+function ValueCell({ heading, text, tone }: ValueCellProps) {
+  const { t } = useTranslation();
+  const { tones } = useAppTheme();
+  const value = text ?? t('sync.emptyField');
+  return (
+    <View style={[styles.cell, { backgroundColor: tones[tone].background }]}>
+      <Text
+        selectable
+        variant={text === undefined ? 'body' : 'label'}
+        color={text === undefined ? 'onSurfaceVariant' : 'onSurface'}
+        accessibilityLabel={`${heading}: ${value}`}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+interface FieldComparisonProps {
+  vaultId: string;
+  left: ComparedVersion;
+  right: ComparedVersion;
+}
+
+/** Identifiers are not masked here, because two masked values can look the same. */
+export function FieldComparison({ vaultId, left, right }: FieldComparisonProps) {
+  const { t } = useTranslation();
+  const differences = listFieldDifferences(left.content, right.content, useDisplayContext(vaultId));
+  return (
+    <View style={styles.table}>
+      <View style={styles.columns}>
+        <ColumnHeading version={left} tone="info" />
+        <ColumnHeading version={right} tone="primary" />
+      </View>
+      {differences.map(difference => (
+        <View key={difference.key} role="group" aria-label={difference.label} style={styles.field}>
+          <Text variant="caption" color="onSurfaceVariant">
+            {difference.label}
+          </Text>
+          <View style={styles.columns}>
+            <ValueCell heading={left.heading} text={difference.left?.text} tone="info" />
+            <ValueCell heading={right.heading} text={difference.right?.text} tone="primary" />
+          </View>
+        </View>
+      ))}
+      {differences.length === 0 && <Text color="onSurfaceVariant">{t('sync.noDifferences')}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.sm },
+  heading: { flex: 1, paddingTop: spacing.sm, borderTopWidth: 3 },
+  field: { gap: spacing.xs },
+  cell: { flex: 1, padding: 10, borderRadius: radii.input },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components';
+import { useSyncActions, useSyncStore } from '../../store/syncStore';
+import { useVaultStore } from '../../store/vaultStore';
+
+/** The automatic retry usually repairs a single failure within seconds. */
+const PERSISTENT_FAILURE_COUNT = 2;
+
+function FailedMutationsNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useVaultStore(state => state.failedMutations.length);
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={t('sync.notice.failedTitle', { count })}
+      message={t('sync.notice.failedMessage')}
+      onPress={() => navigation.navigate('FailedMutations')}
+    />
+  );
+}
+
+function SyncFailureNotice() {
+  const { t } = useTranslation();
+  const { requestSync } = useSyncActions();
+  const isFailing = useSyncStore(state => state.failureCount >= PERSISTENT_FAILURE_COUNT);
+  const isOffline = useSyncStore(state => state.isOffline);
+  const isStorageFull = useSyncStore(state => state.lastErrorCode === 'storage_failed');
+  const count = useVaultStore(state => state.unsyncedCount);
+  // With nothing waiting, the offline banner says all there is to say.
+  if (!isFailing || (isOffline && count === 0)) {
+    return null;
+  }
+  const status = count > 0 ? t('sync.notice.waiting', { count }) : t('sync.notice.outOfDate');
+  const advice = t(isStorageFull ? 'sync.notice.freeSpace' : 'sync.notice.keepsTrying');
+  return (
+    <Notice
+      tone="error"
+      icon="cloud-alert-outline"
+      title={t('sync.notice.failingTitle')}
+      message={`${status} ${advice}`}
+      action={{ label: t('common.retry'), onPress: requestSync }}
+    />
+  );
+}
+
+export function SyncNotices() {
+  return (
+    <>
+      <FailedMutationsNotice />
+      <SyncFailureNotice />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { useTranslation } from 'react-i18next';
+
+import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
+import type { Timestamp } from '../../domain/primitives';
+import { useLanguage } from '../../store/preferencesStore';
+import { useOwnVaultId, usePersonName } from '../../store/vaultStore';
+
+/** Words for who made a change, and when. */
+export function useChangeLabels() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const ownId = useOwnVaultId();
+  const getPersonName = usePersonName();
+  return {
+    getAuthorName: (userId: string) =>
+      userId === ownId ? t('sync.you') : (getPersonName(userId) ?? t('sync.someoneElse')),
+    formatTime: (time: Timestamp) =>
+      `${formatCalendarDate(getLocalDate(time), language)}, ${lightFormat(time, 'h:mm aaa')}`,
+  };
+}
