@@ -10,6 +10,9 @@ import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
 import { FailedMutationsScreen } from '../screens/Sync/FailedMutationsScreen';
 import { ItemHistoryScreen } from '../screens/Sync/ItemHistoryScreen';
+import { DeletedRecordsScreen } from '../screens/Vault/DeletedRecordsScreen';
+import { ItemDetailScreen } from '../screens/Vault/ItemDetailScreen';
+import { ItemEditorScreen } from '../screens/Vault/ItemEditorScreen';
 import { useAppTheme } from '../theme';
 import { createSplitStackNavigator } from './createSplitStackNavigator';
 import { TabNavigator } from './TabNavigator';
@@ -26,6 +29,9 @@ export function RootNavigator() {
       screenOptions={{ headerShown: false, animation: isAnimated ? 'default' : 'none' }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
+      <Stack.Screen name="DeletedRecords" component={DeletedRecordsScreen} />
       <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
       <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />

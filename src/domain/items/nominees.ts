@@ -34,10 +34,22 @@ export function splitEqually(nomineeCount: number): string[] {
   );
 }
 
+function isEqualSplit(shareTexts: string[]): boolean {
+  const equalShares = splitEqually(shareTexts.length);
+  return shareTexts.every((text, index) => text === equalShares[index]);
+}
+
+/** The shares after one nominee fewer: an equal split stays equal, and a sole nominee gets 100. */
+export function removeShare(shareTexts: string[], removedIndex: number): string[] {
+  const remainingShares = shareTexts.filter((_, index) => index !== removedIndex);
+  return isEqualSplit(shareTexts) || remainingShares.length === 1
+    ? splitEqually(remainingShares.length)
+    : remainingShares;
+}
+
 /** The shares after one more nominee: an equal split stays equal, otherwise the rest is offered. */
 export function appendShare(shareTexts: string[]): string[] {
-  const equalShares = splitEqually(shareTexts.length);
-  if (shareTexts.every((text, index) => text === equalShares[index])) {
+  if (isEqualSplit(shareTexts)) {
     return splitEqually(shareTexts.length + 1);
   }
   const remainder = FULL_SHARE_BASIS_POINTS - sumShares(shareTexts);

@@ -1,6 +1,6 @@
 import type { ItemContent, VaultItem } from '../vaultContent';
 import { getCategoryDefinition } from './categories';
-import type { CategoryGroup, TotalName } from './categories/categoryTypes';
+import type { CategoryDefinition, CategoryGroup, TotalName } from './categories/categoryTypes';
 import type { Person } from './itemPayload';
 import { getPersonKey, OWNER, removeDuplicatePeople } from './people';
 
@@ -41,6 +41,18 @@ export function computeTotal(items: ItemContent[], totalName: TotalName): Total 
     }
   }
   return total;
+}
+
+/** What the items of one category add to the value or the debt. Null for cover, or without amounts. */
+export function computeSubtotal(
+  items: ItemContent[],
+  { headlineKey, totalKeys }: CategoryDefinition,
+): number | null {
+  const totalName = (['estimatedValue', 'owed'] as const).find(
+    name => totalKeys[name] === headlineKey,
+  );
+  const total = totalName && computeTotal(items, totalName);
+  return total && total.missingCount < items.length ? total.paise : null;
 }
 
 function getLifeAssured(item: ItemContent): Person {

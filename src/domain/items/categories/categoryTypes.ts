@@ -1,3 +1,5 @@
+import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons';
+
 import type { ItemCategory, ItemKind } from '../../records';
 import type { AmountKey, FieldDefinition, FieldKey } from '../fields';
 import type { InstitutionType } from '../institutions/institutionTypes';
@@ -45,8 +47,7 @@ export interface CategorySettings {
   kind: ItemKind;
   category: ItemCategory;
   group: CategoryGroup;
-  /** A Material Community icon. */
-  icon: string;
+  icon: MaterialDesignIconsIconName;
   /** Offered by autocomplete. Empty when the item has a location instead of an institution. */
   institutionTypes: readonly InstitutionType[];
   /** The amount that rows and the top of the detail screen show. */

@@ -12,7 +12,7 @@ import {
   listCarriedFields,
 } from './formValues';
 
-export const MAX_TITLE_LENGTH = 80;
+const MAX_TITLE_LENGTH = 80;
 /** ₹99,99,99,99,999.99 */
 const MAX_AMOUNT_PAISE = 9_999_999_999_999;
 
@@ -92,17 +92,20 @@ function checkNominees({ nominees }: ItemFormValues, today: CalendarDate): FormC
   ]);
 }
 
-/** A wrong total is reported on the last share, so that the form can focus it. */
-function checkShares({ nominees }: ItemFormValues): FormCheck[] {
-  const isTotalValid = sumShares(nominees.map(({ share }) => share)) === FULL_SHARE_BASIS_POINTS;
-  return nominees.map(({ share }, index) => {
-    const hasTotalError = !isTotalValid && index === nominees.length - 1;
-    const totalErrorCode = hasTotalError ? 'share_total_invalid' : null;
-    return {
-      path: ['nominees', index, 'share'],
-      errorCode: parseShare(share) === null ? 'share_invalid' : totalErrorCode,
-    };
-  });
+export function validateShares(shareTexts: string[]): FormErrorCode | null {
+  if (shareTexts.some(text => parseShare(text) === null)) {
+    return 'share_invalid';
+  }
+  const isTotalValid = shareTexts.length === 0 || sumShares(shareTexts) === FULL_SHARE_BASIS_POINTS;
+  return isTotalValid ? null : 'share_total_invalid';
+}
+
+/** The error is reported on the last share, so that the form has an input to focus. */
+function checkShares({ nominees }: ItemFormValues): FormCheck {
+  return {
+    path: ['nominees', nominees.length - 1, 'share'],
+    errorCode: validateShares(nominees.map(nominee => nominee.share)),
+  };
 }
 
 function checkForm(values: ItemFormValues, today: CalendarDate): FormCheck[] {
@@ -118,7 +121,7 @@ function checkForm(values: ItemFormValues, today: CalendarDate): FormCheck[] {
       errorCode: validateField(field, values.texts[field.key] ?? '', today),
     })),
     ...checkNominees(values, today),
-    ...(isSuccessiveNomination(values) ? [] : checkShares(values)),
+    ...(isSuccessiveNomination(values) ? [] : [checkShares(values)]),
   ];
 }
 

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, Notice, Screen, Text } from '../../components';
+import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
+import { getCategoryDefinition } from '../../domain/items/categories';
+import type { VaultItem } from '../../domain/vaultContent';
+import type { RootScreenProps } from '../../navigation/types';
+import { useVaultItem, useVaultRole } from '../../store/vaultStore';
+import { LinkedDocumentsSection } from '../Documents/links/LinkedDocumentsSection';
+import { ItemBody } from './components/ItemBody';
+import { ItemPlaceholderScreen } from './components/ItemPlaceholderScreen';
+import { OwnerMenu } from './detail/OwnerMenu';
+import { SecuredLoansSection } from './detail/SecuredLoansSection';
+import { useDisplayContext } from './hooks/useDisplayContext';
+import { useIsVaultLoading } from './hooks/useIsVaultLoading';
+import { getCategoryName } from './text/categoryText';
+
+export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDetail'>) {
+  const { vaultId, itemId } = route.params;
+  const { t } = useTranslation();
+  const role = useVaultRole(vaultId);
+  const context = useDisplayContext(vaultId);
+  const isLoading = useIsVaultLoading(vaultId);
+  const [itemBeingDeleted, setItemBeingDeleted] = useState<VaultItem>();
+  const item = useVaultItem(vaultId, itemId) ?? itemBeingDeleted;
+
+  if (!item || role === null) {
+    return <ItemPlaceholderScreen cause={isLoading ? 'loading' : 'unavailable'} />;
+  }
+
+  const isOwner = role === 'owner';
+  const updateDate = formatCalendarDate(getLocalDate(item.updated_at), context.language);
+  const footer = role !== 'viewer' && (
+    <ButtonRow>
+      {isOwner && (
+        <Button
+          variant="tonal"
+          icon="account-plus-outline"
+          label={t('common.share')}
+          onPress={() => navigation.navigate('ShareEditor', { itemId })}
+        />
+      )}
+      <Button
+        icon="pencil-outline"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('ItemEditor', { vaultId, itemId })}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      key={itemId}
+      title={getCategoryName(t, getCategoryDefinition(item).id)}
+      actions={isOwner && <OwnerMenu item={item} onDeleteStart={() => setItemBeingDeleted(item)} />}
+      footer={footer}
+    >
+      {!isOwner && (
+        <Notice
+          icon="account-multiple-outline"
+          message={t(
+            role === 'editor' ? 'vault.detail.sharedToEdit' : 'vault.detail.sharedToView',
+            {
+              name: context.ownerName,
+            },
+          )}
+        />
+      )}
+      <ItemBody item={item} context={context} />
+      <LinkedDocumentsSection vaultId={vaultId} itemId={itemId} />
+      <SecuredLoansSection vaultId={vaultId} itemId={itemId} />
+      <Text variant="caption" color="onSurfaceVariant" align="center">
+        {t('vault.detail.updated', { date: updateDate })}
+      </Text>
+    </Screen>
+  );
+}

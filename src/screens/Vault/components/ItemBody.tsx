@@ -1,0 +1,69 @@
+import { Avatar, CardGroup, ListRow, Notice, Section } from '../../../components';
+import { getCategoryDefinition, VALUATION_KEYS } from '../../../domain/items/categories';
+import { listUrgentDeadlines } from '../../../domain/items/deadlines';
+import { isNomineeMissing } from '../../../domain/items/nominees';
+import type { ItemContent } from '../../../domain/vaultContent';
+import { type DisplayContext, listFieldValues } from '../text/displayFields';
+import { describeNominee, formatNomineeShare } from '../text/nomineeText';
+import { FieldValueRow } from './FieldValueRow';
+import { ItemHeaderCard } from './ItemHeaderCard';
+
+interface ItemBodyProps {
+  item: ItemContent & { is_unsynced?: boolean };
+  context: DisplayContext;
+}
+
+function NomineeSection({ item, context: { t, language, today } }: ItemBodyProps) {
+  const { nominees, is_successive_nomination } = item.payload;
+  if (nominees.length === 0) {
+    return (
+      isNomineeMissing(item) && <Notice tone="warning" message={t('vault.nominees.missing')} />
+    );
+  }
+  return (
+    <Section
+      title={t('categories.fields.nominees')}
+      detail={is_successive_nomination ? t('vault.nominees.successive') : null}
+    >
+      <CardGroup>
+        {nominees.map((nominee, index) => (
+          <ListRow
+            key={index}
+            leading={<Avatar name={nominee.name} />}
+            title={nominee.name}
+            subtitle={describeNominee(t, nominee, language, today)}
+            value={formatNomineeShare(t, nominee.share_pct, index, is_successive_nomination)}
+          />
+        ))}
+      </CardGroup>
+    </Section>
+  );
+}
+
+/** Everything that an item records, read-only. It needs no vault, so a backup can use it too. */
+export function ItemBody({ item, context }: ItemBodyProps) {
+  const { headlineKey } = getCategoryDefinition(item);
+  const values = listFieldValues(item, context);
+  const deadlines = listUrgentDeadlines(item, context.today);
+  const headline = values.find(({ key }) => key === headlineKey);
+  const isHeadlineDated = VALUATION_KEYS.some(key => key === headline?.key);
+  const valuationDate = values.find(({ key }) => isHeadlineDated && key === 'valuation_date');
+
+  return (
+    <>
+      <ItemHeaderCard item={item} headline={headline} valuationDate={valuationDate} />
+      <CardGroup>
+        {values
+          .filter(value => value !== headline && value !== valuationDate)
+          .map(value => (
+            <FieldValueRow
+              key={value.key}
+              value={value}
+              deadline={deadlines.find(({ key }) => key === value.key)}
+            />
+          ))}
+      </CardGroup>
+      <NomineeSection item={item} context={context} />
+    </>
+  );
+}

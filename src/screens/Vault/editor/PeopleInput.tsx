@@ -1,0 +1,97 @@
+import { useMemo, useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, TextField } from '../../../components';
+import type { FieldOfType } from '../../../domain/items/fields';
+import type { ItemFormValues } from '../../../domain/items/form/formValues';
+import type { Person } from '../../../domain/items/itemPayload';
+import {
+  getPersonKey,
+  getPersonName,
+  listKnownPeople,
+  OWNER,
+  removeDuplicatePeople,
+} from '../../../domain/items/people';
+import { collapseWhitespace } from '../../../domain/text';
+import { useVaultItems } from '../../../store/vaultStore';
+import { useOwnerName } from '../hooks/useOwnerName';
+import { ChipField } from './ChipField';
+
+interface PeopleInputProps {
+  field: FieldOfType<'people'>;
+  label: string;
+  vaultId: string;
+}
+
+export function PeopleInput({ field, label, vaultId }: PeopleInputProps) {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ItemFormValues>();
+  const { value, onChange } = useController({ control, name: `people.${field.key}` }).field;
+  const ownerName = useOwnerName(vaultId);
+  const items = useVaultItems(vaultId)?.items;
+  const knownPeople = useMemo(() => listKnownPeople(items ?? [], ownerName), [items, ownerName]);
+  /** The selection from before the name field opened. Null while that field is closed. */
+  const [earlierPeople, setEarlierPeople] = useState<Person[] | null>(null);
+
+  const getKey = (person: Person) => getPersonKey(person, ownerName);
+  const selectedPeople = value.length === 0 && field.isOwnerByDefault ? [OWNER] : value;
+  const isSelected = (person: Person) => selectedPeople.map(getKey).includes(getKey(person));
+
+  function selectPeople(people: Person[]) {
+    const uniquePeople = removeDuplicatePeople(people, ownerName);
+    const selection = field.isSingle ? uniquePeople.slice(-1) : uniquePeople;
+    const isDefault = field.isOwnerByDefault && selection.every(person => person.name === null);
+    onChange(isDefault ? [] : selection);
+  }
+
+  function togglePerson(person: Person) {
+    setEarlierPeople(null);
+    selectPeople(
+      isSelected(person)
+        ? selectedPeople.filter(other => getKey(other) !== getKey(person))
+        : [...selectedPeople, person],
+    );
+  }
+
+  /** The name is selected as it is typed, so pressing Save straight afterwards cannot lose it. */
+  function selectTypedName(text: string) {
+    const name = collapseWhitespace(text);
+    const person = knownPeople.find(known => getKey(known) === getKey({ name })) ?? { name };
+    selectPeople([...(earlierPeople ?? []), ...(name ? [person] : [])]);
+  }
+
+  return (
+    <>
+      <ChipField label={label}>
+        {removeDuplicatePeople([...knownPeople, ...selectedPeople], ownerName).map(person => (
+          <Chip
+            key={getKey(person)}
+            label={getPersonName(person, ownerName)}
+            icon={isSelected(person) ? 'check' : undefined}
+            isSelected={isSelected(person)}
+            onPress={() => togglePerson(person)}
+          />
+        ))}
+        <Chip
+          icon="plus"
+          label={t('vault.editor.someoneElse')}
+          onPress={() => setEarlierPeople(selectedPeople)}
+        />
+      </ChipField>
+      {earlierPeople && (
+        <TextField
+          // Pressing "Someone else" again starts an empty field for one more person.
+          key={earlierPeople.map(getKey).join()}
+          label={t('vault.editor.personName')}
+          autoFocus
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+          onChangeText={selectTypedName}
+          onSubmitEditing={() => setEarlierPeople(null)}
+        />
+      )}
+    </>
+  );
+}

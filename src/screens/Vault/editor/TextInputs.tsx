@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField, type TextFieldProps } from '../../../components';
+import {
+  type IdentifierFormat,
+  isNumericFormat,
+  matchesFormat,
+} from '../../../domain/items/identifiers';
+import { type FormInputProps, useFormInput } from './useFormInput';
+
+export function PlainInput({ name, nextName, ...props }: FormInputProps & TextFieldProps) {
+  const input = useFormInput({ name, nextName, label: props.label });
+  return <TextField {...input} {...props} />;
+}
+
+export function MultilineInput({ hint, ...props }: FormInputProps & { hint?: string }) {
+  const { label, ref, value, error, onChangeText, onBlur } = useFormInput(props);
+  return <TextField multiline {...{ label, ref, value, error, hint, onChangeText, onBlur }} />;
+}
+
+export function IdentifierInput({
+  format,
+  ...props
+}: FormInputProps & { format?: IdentifierFormat }) {
+  const { t } = useTranslation();
+  const input = useFormInput(props);
+  const [isFocused, setIsFocused] = useState(false);
+  const isUnusual = format && input.value.trim() !== '' && !matchesFormat(input.value, format);
+  const hasHint = format === 'card_last_digits' || (isUnusual && !isFocused);
+
+  return (
+    <TextField
+      {...input}
+      inputMode={format && isNumericFormat(format) ? 'numeric' : 'text'}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      hint={hasHint ? t(`categories.formatHints.${format}`) : null}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => {
+        setIsFocused(false);
+        input.onBlur();
+      }}
+    />
+  );
+}

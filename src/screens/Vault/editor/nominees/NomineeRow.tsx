@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Text, Touchable } from '../../../../components';
+import type { ItemFormValues } from '../../../../domain/items/form/formValues';
+import { MIN_TOUCH_SIZE, spacing } from '../../../../theme';
+import { formatNomineeShare, joinParts } from '../../text/nomineeText';
+import { type NomineeActions, NomineeDetails } from './NomineeDetails';
+import { ShareInput } from './ShareInput';
+
+interface NomineeRowProps extends NomineeActions {
+  index: number;
+  isSuccessive: boolean;
+  isShareInvalid: boolean;
+}
+
+export function NomineeRow({ index, isSuccessive, isShareInvalid, ...actions }: NomineeRowProps) {
+  const { t } = useTranslation();
+  const { control, getValues } = useFormContext<ItemFormValues>();
+  const path = `nominees.${index}` as const;
+  const [name, relation] = useWatch({ control, name: [`${path}.name`, `${path}.relation`] });
+  const errors = useFormState({ control, name: path }).errors.nominees?.[index];
+  const [isExpanded, setIsExpanded] = useState(() => getValues(`${path}.relation`) === '');
+  if ((errors?.name ?? errors?.date_of_birth) && !isExpanded) {
+    setIsExpanded(true);
+  }
+  const numberedLabel = t('vault.nominees.numbered', { number: index + 1 });
+  const displayName = name?.trim() || numberedLabel;
+
+  return (
+    <View role="group" aria-label={numberedLabel}>
+      <View style={styles.summary}>
+        <Touchable
+          aria-label={joinParts([t('vault.nominees.editDetails', { name: displayName }), relation])}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.toggle}
+        >
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
+          <View style={styles.text}>
+            <Text variant="rowTitle">{displayName}</Text>
+            {relation && !isExpanded ? (
+              <Text variant="caption" color="onSurfaceVariant">
+                {relation}
+              </Text>
+            ) : null}
+          </View>
+        </Touchable>
+        {isSuccessive ? (
+          <Text variant="label">{formatNomineeShare(t, 100, index, true)}</Text>
+        ) : (
+          <ShareInput
+            name={`${path}.share`}
+            label={t('vault.nominees.share', { name: displayName })}
+            isInvalid={isShareInvalid}
+          />
+        )}
+      </View>
+      {isExpanded && <NomineeDetails index={index} displayName={displayName} {...actions} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  text: { flex: 1 },
+});

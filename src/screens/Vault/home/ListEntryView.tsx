@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { CardRow, SectionHeader } from '../../../components';
+import { CATEGORY_DEFINITIONS } from '../../../domain/items/categories';
+import { computeSubtotal, computeTotal, listSecuredLoans } from '../../../domain/items/totals';
+import { isItemInScope } from '../../../domain/shareRecords';
+import type { VaultItem } from '../../../domain/vaultContent';
+import { useSelectedDetailId } from '../../../navigation/selectedDetail';
+import { useSharingStore } from '../../../store/sharingStore';
+import { useVaultItems } from '../../../store/vaultStore';
+import { ItemRow, UnreadableItemRow } from '../components/ItemRow';
+import { useAmountFormatters } from '../hooks/useAmountFormatters';
+import { isReadable, type ItemGroup, type ListEntry } from './listEntries';
+
+function GroupHeader({ group: { categoryId, items } }: { group: ItemGroup }) {
+  const { t } = useTranslation();
+  const { formatExact } = useAmountFormatters();
+  const paise = computeSubtotal(items.filter(isReadable), CATEGORY_DEFINITIONS[categoryId]);
+  return (
+    <SectionHeader
+      isInList
+      title={t(`categories.types.${categoryId}.plural`)}
+      detail={paise === null ? null : formatExact(paise)}
+    />
+  );
+}
+
+function OwnItemRow({ item }: { item: VaultItem }) {
+  const navigation = useNavigation();
+  const selectedId = useSelectedDetailId();
+  const loans = listSecuredLoans(useVaultItems(item.vault_id)?.items ?? [], item.id);
+  const isShared = useSharingStore(({ outgoingShares }) =>
+    outgoingShares.some(
+      ({ status, emergencyStatus, terms }) =>
+        status === 'active' &&
+        (emergencyStatus === null || emergencyStatus === 'open') &&
+        isItemInScope(terms, item.id),
+    ),
+  );
+  return (
+    <ItemRow
+      item={item}
+      isShared={isShared}
+      isSelected={selectedId === item.id}
+      owedPaise={computeTotal(loans, 'owed').paise}
+      onPress={() => navigation.navigate('ItemDetail', { vaultId: item.vault_id, itemId: item.id })}
+    />
+  );
+}
+
+export function ListEntryView({ entry }: { entry: ListEntry }) {
+  if (entry.type === 'header') {
+    return <GroupHeader group={entry.group} />;
+  }
+  const { item, isFirst, isLast } = entry;
+  return (
+    <CardRow isFirst={isFirst} isLast={isLast}>
+      {isReadable(item) ? <OwnItemRow item={item} /> : <UnreadableItemRow item={item} />}
+    </CardRow>
+  );
+}

@@ -1,0 +1,40 @@
+import type { TFunction } from 'i18next';
+
+import { type CalendarDate, formatCalendarDate } from '../../../domain/calendarDate';
+import type { Nominee } from '../../../domain/items/itemPayload';
+import { isMinor } from '../../../domain/items/nominees';
+import type { Language } from '../../../domain/language';
+
+export function joinParts(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "60%", or "Alternate 1" for a later nominee of a successive nomination. */
+export function formatNomineeShare(
+  t: TFunction,
+  sharePercent: number,
+  index: number,
+  isSuccessive = false,
+): string {
+  return isSuccessive && index > 0
+    ? t('vault.nominees.alternate', { number: index })
+    : `${sharePercent}%`;
+}
+
+/** Such as "Daughter · minor · born 4 May 2015 · guardian Arjun". */
+export function describeNominee(
+  t: TFunction,
+  nominee: Nominee,
+  language: Language,
+  today: CalendarDate,
+): string {
+  const { relation, date_of_birth, guardian_name } = nominee;
+  const isNomineeMinor = isMinor(nominee, today);
+  return joinParts([
+    relation,
+    isNomineeMinor && t('vault.nominees.minor'),
+    date_of_birth &&
+      t('vault.nominees.bornOn', { date: formatCalendarDate(date_of_birth, language) }),
+    isNomineeMinor && guardian_name && t('vault.nominees.guardianNamed', { name: guardian_name }),
+  ]);
+}

@@ -1,0 +1,42 @@
+import { type ItemDraft, itemDraftSchema } from '../../domain/items/form/itemDraft';
+import { createMutex } from '../session/mutex';
+import type { EncryptedStorage } from '../session/sessionContext';
+
+/**
+ * Keeps one editor's draft across a lock or a restart. No call rejects: the form still holds the
+ * text, and failing storage is reported to the user when the item itself is saved.
+ */
+export interface ItemDraftStorage {
+  readDraft(): Promise<ItemDraft | null>;
+  writeDraft(draft: ItemDraft): Promise<void>;
+  removeDraft(): Promise<void>;
+  /** Removes the draft and ignores later writes, such as one caused by a field losing focus. */
+  closeDraft(): Promise<void>;
+}
+
+export function createItemDraftStorage(
+  encryptedStorage: EncryptedStorage,
+  draftId: string,
+): ItemDraftStorage {
+  const name = `item_draft/${draftId}`;
+  // Encryption is asynchronous, so an unordered write could land after the draft's removal.
+  const mutex = createMutex();
+  let isClosed = false;
+
+  const runInOrder = (task: () => Promise<void>) => mutex.runExclusive(task).catch(() => undefined);
+  const removeDraft = () => runInOrder(() => encryptedStorage.removeValues([name]));
+
+  return {
+    readDraft: () => encryptedStorage.readValue(name, itemDraftSchema).catch(() => null),
+    async writeDraft(draft) {
+      if (!isClosed) {
+        await runInOrder(() => encryptedStorage.writeValues({ [name]: draft }));
+      }
+    },
+    removeDraft,
+    closeDraft() {
+      isClosed = true;
+      return removeDraft();
+    },
+  };
+}
