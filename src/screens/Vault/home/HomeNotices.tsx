@@ -1,5 +1,4 @@
 import { AccountNotices } from '../../Recovery/AccountNotices';
-import { AccountNotices } from '../../Recovery/AccountNotices';
 import { SyncNotices } from '../../Sync/SyncNotices';
 
 /** Each notice renders nothing unless it has something to say. The most urgent comes first. */
@@ -7,7 +6,6 @@ export function HomeNotices() {
   return (
     <>
       <SyncNotices />
-      <AccountNotices />
       <AccountNotices />
     </>
   );
