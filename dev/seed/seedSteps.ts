@@ -1,5 +1,6 @@
 import type { SignedInDevice } from '../../testing/server/testDevice';
 import { addItems, createActiveShare } from '../../testing/server/vaultScenarios';
+import { addSampleDocuments } from './sampleDocuments';
 import { SAMPLE_ITEMS, type SampleItemName } from './sampleVault';
 
 export interface SampleFamily {
@@ -28,7 +29,7 @@ async function shareItems({ owner, trustedPerson, itemIds }: SampleFamily): Prom
 }
 
 /** Run in order, once the owner's items exist. */
-const SEED_STEPS: ((family: SampleFamily) => Promise<void>)[] = [shareItems];
+const SEED_STEPS: ((family: SampleFamily) => Promise<void>)[] = [addSampleDocuments, shareItems];
 
 /** Fills two empty accounts with the sample data, through the app's own services. */
 export async function seedSampleFamily(

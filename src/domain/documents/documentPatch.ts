@@ -5,15 +5,11 @@ import { DOCUMENT_LABELS, type DocumentPayload } from '../vaultContent';
 export const MAX_FILE_NAME_LENGTH = 120;
 export const MAX_ORIGINAL_LOCATION_LENGTH = 200;
 
-/** The fields that the owner edits. Issue messages are keys under `documents:validation`. */
+/** The fields that the owner edits. */
 export const documentMetadataSchema = z.object({
-  file_name: z
-    .string()
-    .trim()
-    .min(1, 'fileNameRequired')
-    .max(MAX_FILE_NAME_LENGTH, 'fileNameTooLong'),
+  file_name: z.string().trim().min(1).max(MAX_FILE_NAME_LENGTH),
   label: z.enum(DOCUMENT_LABELS).nullable(),
-  original_location: z.string().trim().max(MAX_ORIGINAL_LOCATION_LENGTH, 'locationTooLong'),
+  original_location: z.string().trim().max(MAX_ORIGINAL_LOCATION_LENGTH),
 });
 
 export type DocumentMetadata = z.infer<typeof documentMetadataSchema>;
@@ -29,7 +25,7 @@ export const documentPatchSchema = z.object({
 
 export type DocumentPatch = z.infer<typeof documentPatchSchema>;
 
-export function applyLinkChanges(linkedIds: string[], changes: LinkChanges): string[] {
+function applyLinkChanges(linkedIds: string[], changes: LinkChanges): string[] {
   return [...new Set([...linkedIds, ...Object.keys(changes)])].filter(id => changes[id] ?? true);
 }
 
@@ -41,4 +37,13 @@ export function applyDocumentPatch<
     item_ids: applyLinkChanges(document.item_ids, patch.item_links ?? {}),
     payload: { ...document.payload, ...patch.metadata },
   };
+}
+
+/** The fields of `edited` that differ from `original`. */
+export function getMetadataChanges(
+  original: DocumentMetadata,
+  edited: DocumentMetadata,
+): Partial<DocumentMetadata> {
+  const entries = Object.entries(edited) as [keyof DocumentMetadata, string | null][];
+  return Object.fromEntries(entries.filter(([field, value]) => value !== original[field]));
 }

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Text } from '../../../components';
+import { spacing } from '../../../theme';
+import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from './zoomLevels';
+
+export interface PagePosition {
+  pageNumber: number;
+  pageCount: number;
+}
+
+interface ViewerToolbarProps {
+  /** Null for a photo, and until a PDF has loaded. */
+  page: PagePosition | null;
+  zoom: number;
+  onZoomChange: (zoom: number) => void;
+}
+
+export function ViewerToolbar({ page, zoom, onZoomChange }: ViewerToolbarProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.toolbar}>
+      <Text variant="label" isTabular aria-live="polite" style={styles.page}>
+        {page && t('documents.viewer.page', { ...page })}
+      </Text>
+      <IconButton
+        icon="magnify-minus-outline"
+        label={t('documents.viewer.zoomOut')}
+        isDisabled={zoom <= MIN_ZOOM}
+        onPress={() => onZoomChange(Math.max(MIN_ZOOM, zoom - ZOOM_STEP))}
+      />
+      <Text variant="label" isTabular align="center" style={styles.zoom}>
+        {`${Math.round(zoom * 100)}%`}
+      </Text>
+      <IconButton
+        icon="magnify-plus-outline"
+        label={t('documents.viewer.zoomIn')}
+        isDisabled={zoom >= MAX_ZOOM}
+        onPress={() => onZoomChange(Math.min(MAX_ZOOM, zoom + ZOOM_STEP))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  page: { flex: 1 },
+  zoom: { minWidth: 48 },
+});
