@@ -20,6 +20,7 @@ import type { ItemFormValues } from '../../../domain/items/form/formValues';
 import type { ItemDraft } from '../../../domain/items/form/itemDraft';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { RootScreenProps } from '../../../navigation/types';
+import { useDocumentActions } from '../../../store/documentStore';
 import type { ItemDraftStorage } from '../../../store/itemDraftStore';
 import { useVaultActions } from '../../../store/vaultStore';
 import { useToday } from '../hooks/useToday';
@@ -46,6 +47,7 @@ export function ItemForm({
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'ItemEditor'>['navigation']>();
   const { saveItem } = useVaultActions();
+  const { updateItemDocuments } = useDocumentActions();
   const today = useToday();
   const [initialDraft] = useState(props.initialDraft);
   const form = useForm<ItemFormValues>({
@@ -69,7 +71,16 @@ export function ItemForm({
 
   async function saveValues(values: ItemFormValues) {
     const content = createItemContent(values, initialDraft.base_payload, today);
-    await saveItem({ vaultId, itemId, baseVersion: initialDraft.base_version, content });
+    const savedId = await saveItem({
+      vaultId,
+      itemId,
+      baseVersion: initialDraft.base_version,
+      content,
+    });
+    // The item is saved either way, so a failure here must not offer to save it a second time.
+    const [linkResult] = await Promise.allSettled([
+      updateItemDocuments(vaultId, savedId, values.document_links),
+    ]);
     await draftStorage.closeDraft();
     guard.releaseGuard();
     if (itemId === null) {
@@ -77,7 +88,11 @@ export function ItemForm({
     } else {
       navigation.goBack();
     }
-    showToast(t('vault.editor.saved', { title: content.payload.title }));
+    if (linkResult.status === 'fulfilled') {
+      showToast(t('vault.editor.saved', { title: content.payload.title }));
+    } else {
+      showToast(t('documents.attach.failed'), { tone: 'error' });
+    }
   }
 
   const save = useAsyncAction(() => form.handleSubmit(saveValues)());

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '../../../components';
@@ -8,6 +8,7 @@ import type { CategoryId } from '../../../domain/items/categories/categoryTypes'
 import { type ItemFormValues, listCarriedFields } from '../../../domain/items/form/formValues';
 import type { ItemKind } from '../../../domain/records';
 import { useOwnVaultId } from '../../../store/vaultStore';
+import { DocumentAttachmentField } from '../../Documents/links/DocumentAttachmentField';
 import { CategoryInput } from './CategoryInput';
 import { FieldInputs, findFirstInputName } from './FieldInputs';
 import { InstitutionInput } from './InstitutionInput';
@@ -25,7 +26,7 @@ interface ItemFormFieldsProps {
 
 export function ItemFormFields({ categoryId, vaultId, itemId, savedKind }: ItemFormFieldsProps) {
   const { t } = useTranslation();
-  const { getValues } = useFormContext<ItemFormValues>();
+  const { control, getValues } = useFormContext<ItemFormValues>();
   const isOwner = useOwnVaultId() === vaultId;
   const definition = CATEGORY_DEFINITIONS[categoryId];
   const scope = { categoryId, vaultId };
@@ -44,6 +45,19 @@ export function ItemFormFields({ categoryId, vaultId, itemId, savedKind }: ItemF
       <TitleInput nextName={findFirstInputName(definition.mainFields)} />
       <FieldInputs fields={definition.mainFields} {...scope} />
       {definition.nomination && <NomineesSection rule={definition.nomination} vaultId={vaultId} />}
+      {isOwner && (
+        <Controller
+          control={control}
+          name="document_links"
+          render={({ field }) => (
+            <DocumentAttachmentField
+              itemId={itemId}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
       {carriedFields.length > 0 && <SectionHeader title={t('vault.editor.carriedFields')} />}
       <FieldInputs fields={carriedFields} {...scope} />
       <MoreDetailsSection fields={definition.moreFields}>
