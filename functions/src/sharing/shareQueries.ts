@@ -62,14 +62,15 @@ export async function readAccountShares(
       share =>
         share.grantee_id === user.id ||
         share.replacement_grantee?.user_id === user.id ||
-        isInvitationFor(share, user),
+        (share.state === 'pending' && isInvitationFor(share, user)),
     ),
   };
 }
 
+/** True when nobody has answered the invitation, and `user` is its address's newest account. */
 export function isInvitationFor(share: ShareRecord, user: UserRecord): boolean {
   return (
-    share.state === 'pending' && share.grantee_email === user.email && user.superseded_at === null
+    share.grantee_id === null && share.grantee_email === user.email && user.superseded_at === null
   );
 }
 

@@ -22,7 +22,7 @@ function isKeyReminderDue(share: ShareRecord, now: Timestamp): boolean {
   );
 }
 
-export async function sendKeyReminder(
+async function sendKeyReminder(
   dependencies: ServerDependencies,
   share: ShareRecord,
 ): Promise<void> {
@@ -48,6 +48,16 @@ function storeNextNotice(
   });
 }
 
+/** Rejects only if both fail, so that one closed mailbox neither blocks nor repeats the other mail. */
+async function sendOpeningMails(dependencies: ServerDependencies, share: ShareRecord) {
+  const deliveries = [
+    sendShareMail(dependencies, 'access_opened_for_grantee', share),
+    sendShareMail(dependencies, 'access_opened_for_owner', share),
+  ];
+  await Promise.allSettled(deliveries);
+  await Promise.any(deliveries);
+}
+
 /** Sends the mail that an emergency request needs now. After a failure the next run sends it. */
 export async function sendAccessNotice(
   dependencies: ServerDependencies,
@@ -58,10 +68,8 @@ export async function sendAccessNotice(
   }
   const remainingMs = share.access_opens_at - dependencies.getTime();
   if (remainingMs <= 0) {
-    // A dead owner's mailbox can refuse mail for good, which must not repeat the grantee's mail.
-    await sendShareMail(dependencies, 'access_opened_for_grantee', share);
+    await sendOpeningMails(dependencies, share);
     await storeNextNotice(dependencies.firestore, share, null);
-    await sendShareMail(dependencies, 'access_opened_for_owner', share);
   } else if (share.next_access_notice === 'request') {
     await sendShareMail(dependencies, 'access_request', share);
     await storeNextNotice(dependencies.firestore, share, 'reminder');

@@ -6,7 +6,7 @@ export type ShareStatus =
   | 'pending'
   | 'awaiting_keys'
   | 'active'
-  /** The other person's key differs from the pinned one, or their address has a new account. */
+  /** The other person's key differs from the pinned one, or the grantee's address has a new account. */
   | 'key_changed'
   /** The row has no authentic, current policy. It gets no keys and can only be revoked. */
   | 'invalid_policy'
@@ -18,7 +18,7 @@ export type EmergencyAccessStatus = 'closed' | 'requested' | 'open';
 /** A share as one of its two people sees it. */
 export interface ShareView {
   record: ShareRecord;
-  /** For the owner, what both the policy and the server allow. */
+  /** For the owner, the policy covers these terms unless `status` is `invalid_policy`. */
   terms: ShareTerms;
   status: ShareStatus;
   /** Null unless `terms.access_delay_days` is set. */
