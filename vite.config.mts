@@ -39,7 +39,8 @@ export function createBaseConfig(mode: string): UserConfig {
       emptyOutDir: true,
       // The content security policy does not allow workers from data URLs.
       assetsInlineLimit: 0,
-      rolldownOptions: { moduleTypes },
+      // Libraries' `use client` directives matter only to server rendering.
+      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
     },
   };
 }

@@ -31,7 +31,12 @@ type Role = keyof typeof SESSIONS | 'signed-out client';
 const ROLES = [...Object.keys(SESSIONS), 'signed-out client'] as Role[];
 const OTHER_ROLES = ROLES.filter(role => role !== 'owner');
 
-const COLLECTIONS = Object.values(server.collections).map(collection => collection.id);
+const COLLECTIONS = [
+  ...Object.values(server.collections).map(collection => collection.id),
+  'documentBlobs',
+  'documentBlobs/owner/chunks',
+  'shares/viewer/events',
+];
 const OWNER_READABLE_COLLECTIONS = ['users', 'syncSignals', 'notifications'];
 const SERVER_ONLY_COLLECTIONS = COLLECTIONS.filter(
   name => !OWNER_READABLE_COLLECTIONS.includes(name),
@@ -86,7 +91,7 @@ beforeAll(async () => {
   });
   const { firestore } = server.dependencies;
   const batch = firestore.batch();
-  for (const name of [...COLLECTIONS, 'documents/owner/chunks']) {
+  for (const name of COLLECTIONS) {
     batch.set(firestore.doc(`${name}/owner`), OWNED_DOCUMENT);
   }
   for (const share of SHARES) {
@@ -100,20 +105,17 @@ beforeAll(async () => {
 afterAll(() => rules.cleanup());
 
 describe.each(ROLES)('the %s', role => {
-  test.each([...SERVER_ONLY_COLLECTIONS, 'documents/owner/chunks'])(
-    'can neither read nor write %s',
-    async name => {
-      const collection = getClient(role).collection(name);
+  test.each(SERVER_ONLY_COLLECTIONS)('can neither read nor write %s', async name => {
+    const collection = getClient(role).collection(name);
 
-      await Promise.all([
-        assertFails(collection.doc('owner').get()),
-        assertFails(collection.where('vault_id', '==', 'owner').get()),
-        assertFails(collection.doc('new').set(OWNED_DOCUMENT)),
-        assertFails(collection.doc('owner').update({ display_name: 'Changed' })),
-        assertFails(collection.doc('owner').delete()),
-      ]);
-    },
-  );
+    await Promise.all([
+      assertFails(collection.doc('owner').get()),
+      assertFails(collection.where('vault_id', '==', 'owner').get()),
+      assertFails(collection.doc('new').set(OWNED_DOCUMENT)),
+      assertFails(collection.doc('owner').update({ display_name: 'Changed' })),
+      assertFails(collection.doc('owner').delete()),
+    ]);
+  });
 
   test.each(OWNER_READABLE_COLLECTIONS)('cannot list, create or delete %s', async name => {
     const collection = getClient(role).collection(name);

@@ -22,7 +22,10 @@ const dataDirectory = `.dev-data/${environment.firebaseConfig.projectId}`;
 const processes: BackgroundProcess[] = [];
 
 function startBundler(name: string, args: string[]): void {
-  const bundler = startBackgroundProcess(`node_modules/.bin/${name}`, args);
+  const bundler = startBackgroundProcess(`node_modules/.bin/${name}`, args, {
+    // The Vite config imports TypeScript files, which only its default loader supports.
+    VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
+  });
   bundler.child.stdout.pipe(process.stdout);
   bundler.child.stderr.pipe(process.stderr);
   processes.push(bundler);

@@ -60,6 +60,16 @@ test('a code that arrives over SMTP verifies the address', async () => {
   expect(reply.has_account).toBe(false);
 });
 
+test('a client without an app name starts signed out', async () => {
+  const api = createFirebaseApi({
+    config: environment.firebaseConfig,
+    persistence: inMemoryPersistence,
+    emulators: environment,
+  });
+
+  await expect(api.getSignedInUserId()).resolves.toBeNull();
+});
+
 test('a custom-token session is served', async () => {
   const { api, user } = await createSignedInClient();
 

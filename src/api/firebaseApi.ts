@@ -26,7 +26,7 @@ export interface FirebaseApiOptions {
 
 export function createFirebaseApi(options: FirebaseApiOptions): ServerApi {
   const { config, persistence, emulators, appName } = options;
-  const app = initializeApp(config, { name: appName });
+  const app = initializeApp(config, appName);
   const auth = initializeAuth(app, { persistence });
   const functions = getFunctions(app, FUNCTIONS_REGION);
   if (emulators !== undefined) {
