@@ -4,29 +4,23 @@ import { FEEDBACK_EMAIL, STORE_LISTING_URL, WEB_APP_URL } from '@env/optional';
 import { AppRegistry } from 'react-native';
 
 import { name as appName } from './app.json';
-import { version as appVersion } from './package.json';
-import { createFirebaseApi } from './src/api/firebaseApi';
-import { parseFirebaseConfig } from './src/api/firebaseConfig';
 import { createNativePersistence } from './src/api/nativePersistence';
 import { App } from './src/App';
+import { createReleaseServices } from './src/createReleaseServices';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
-import { createBillingService } from './src/services/billing/createBillingService';
 
-const api = createFirebaseApi({
-  config: parseFirebaseConfig({ FIREBASE_API_KEY, FIREBASE_PROJECT_ID, FIREBASE_APP_ID }),
-  persistence: createNativePersistence(),
-});
+const settings = {
+  FIREBASE_API_KEY,
+  FIREBASE_PROJECT_ID,
+  FIREBASE_APP_ID,
+  STORE_LISTING_URL,
+  FEEDBACK_EMAIL,
+  WEB_APP_URL,
+};
 
 const dependencies = {
   ...createNativePlatform(),
-  config: {
-    appVersion,
-    storeListingUrl: STORE_LISTING_URL ?? null,
-    feedbackEmail: FEEDBACK_EMAIL ?? null,
-    webAppUrl: WEB_APP_URL ?? null,
-  },
-  api,
-  billing: createBillingService(api, null),
+  ...createReleaseServices(settings, createNativePersistence()),
 };
 
 function Root() {

@@ -3,8 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { assertReleaseInputs } from './releaseInputs';
+
 const PLATFORMS = ['android', 'ios'];
-const FORBIDDEN_DIRECTORIES = ['dev', 'testing', 'e2e', 'web', 'functions', 'src/platform/web'];
 
 /** These bundles are never shipped, so the check needs no Firebase project. */
 const PLACEHOLDER_SETTINGS = {
@@ -30,19 +31,14 @@ function buildBundle(platform: string, bundlePath: string) {
   );
 }
 
-function assertNoForbiddenSources(bundlePath: string) {
+function checkBundleSources(bundlePath: string) {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
   if (!sources.includes(path.resolve('index.js'))) {
     throw new Error(`${bundlePath}.map does not list index.js by its absolute path`);
   }
-  const forbiddenSources = sources.filter(source =>
-    FORBIDDEN_DIRECTORIES.some(directory => source.startsWith(path.resolve(directory) + path.sep)),
-  );
-  if (forbiddenSources.length > 0) {
-    throw new Error(`${bundlePath} contains:\n${forbiddenSources.join('\n')}`);
-  }
+  assertReleaseInputs(sources);
 }
 
 function compileBytecode(bundlePath: string) {
@@ -57,7 +53,7 @@ mkdirSync('build/phone', { recursive: true });
 for (const platform of PLATFORMS) {
   const bundlePath = `build/phone/${platform}.bundle`;
   buildBundle(platform, bundlePath);
-  assertNoForbiddenSources(bundlePath);
+  checkBundleSources(bundlePath);
   compileBytecode(bundlePath);
   console.log(`${platform}: compiled ${bundlePath}.hbc`);
 }

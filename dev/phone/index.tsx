@@ -8,6 +8,7 @@ import { createNativePlatform } from '../../src/platform/native/createNativePlat
 import { DevControls } from '../controls/DevControls';
 import { createDevServices } from '../createDevServices';
 import { createLocalEnvironment } from '../localEnvironment';
+import { FakeReviewPrompt, fakeReviewPrompt } from '../rating/FakeReviewPrompt';
 
 interface SourceCodeModule extends TurboModule {
   getConstants(): { scriptURL: string };
@@ -31,12 +32,14 @@ const environment = createLocalEnvironment(0, getMetroHost());
 const dependencies = {
   ...createNativePlatform(),
   ...createDevServices(environment, createNativePersistence()),
+  reviewPrompt: fakeReviewPrompt,
 };
 
 function Root() {
   return (
     <App dependencies={dependencies}>
       <DevControls environment={environment} />
+      <FakeReviewPrompt />
     </App>
   );
 }

@@ -29,7 +29,9 @@ export function PdfPages({ pages, viewportSize, zoom, onPageChange }: PdfPagesPr
   const pageNumber = findCurrentPageNumber(layouts, scrollTop, viewportSize.height);
 
   const reportPage = useEffectEvent(onPageChange);
-  useEffect(() => reportPage(pageNumber, pages.length), [pageNumber, pages.length]);
+  useEffect(() => {
+    reportPage(pageNumber, pages.length);
+  }, [pageNumber, pages.length]);
 
   // Keeps the same part of the document in view when the pages change size.
   const previousPageWidth = useRef(pageWidth);

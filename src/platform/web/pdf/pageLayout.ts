@@ -15,20 +15,18 @@ export function computePageLayouts(aspectRatios: number[], pageWidth: number): P
   });
 }
 
-/**
- * Returns the 1-based page under a reference line that moves from the top of the viewport to its
- * bottom as the document scrolls, so that the first and the last page can both be current.
- */
+/** Returns the 1-based page in the middle of the viewport, or the first or last at either end. */
 export function findCurrentPageNumber(
   layouts: PageLayout[],
   scrollTop: number,
   viewportHeight: number,
 ): number {
-  const lastLayout = layouts.at(-1);
-  const contentHeight = lastLayout ? lastLayout.top + lastLayout.height + PAGE_GAP : 0;
-  const scrollRange = contentHeight - viewportHeight;
-  const referenceLine = scrollRange > 0 ? (scrollTop / scrollRange) * contentHeight : 0;
-  return Math.max(1, layouts.filter(layout => layout.top <= referenceLine).length);
+  if (scrollTop <= 0) {
+    return 1;
+  }
+  const isAtEnd = layouts.every(({ top, height }) => top + height <= scrollTop + viewportHeight);
+  const viewportMiddle = scrollTop + viewportHeight / 2;
+  return isAtEnd ? layouts.length : layouts.filter(({ top }) => top <= viewportMiddle).length;
 }
 
 /** True within one viewport of the visible area. Only those pages hold a canvas. */
