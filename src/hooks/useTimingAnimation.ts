@@ -3,18 +3,23 @@ import { Animated, Easing } from 'react-native';
 
 import { USE_NATIVE_DRIVER, useAppTheme } from '../theme';
 
+interface TimingOptions {
+  /** When it differs from the target, the value also animates on mount. */
+  initialValue?: number;
+  onFinish?: () => void;
+}
+
 /** Returns a value that animates to `targetValue` whenever it changes. Honours reduce-motion. */
 export function useTimingAnimation(
   targetValue: number,
   durationMs: number,
-  onFinish?: () => void,
+  { initialValue = targetValue, onFinish }: TimingOptions = {},
 ): Animated.Value {
   const { animation } = useAppTheme();
-  const [animatedValue] = useState(() => new Animated.Value(targetValue));
-  const [previousTarget, setPreviousTarget] = useState(targetValue);
+  const [animatedValue] = useState(() => new Animated.Value(initialValue));
+  const [mountValue] = useState(initialValue);
   const [hasChanged, setHasChanged] = useState(false);
-  if (previousTarget !== targetValue) {
-    setPreviousTarget(targetValue);
+  if (!hasChanged && targetValue !== mountValue) {
     setHasChanged(true);
   }
   const handleEnd = useEffectEvent(({ finished }: Animated.EndResult) => finished && onFinish?.());

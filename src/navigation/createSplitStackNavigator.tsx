@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   createNavigatorFactory,
   getFocusedRouteNameFromRoute,
   useNavigationBuilder,
@@ -15,6 +16,7 @@ import {
   type NativeStackNavigatorProps,
   type NativeStackTypeBag,
 } from '@react-navigation/native-stack';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,6 +48,15 @@ function SplitStackNavigator(props: NativeStackNavigatorProps) {
     NativeStackNavigationOptions,
     NativeStackNavigationEventMap
   >(createSplitStackRouter, props);
+
+  // Moving to the other pane remounts the tab navigator, and unmounting clears its state.
+  const wasWideLayoutRef = useRef(isWideLayout);
+  useEffect(() => {
+    if (wasWideLayoutRef.current !== isWideLayout) {
+      wasWideLayoutRef.current = isWideLayout;
+      navigation.dispatch(CommonActions.reset(state));
+    }
+  }, [isWideLayout, navigation, state]);
 
   const [tabsRoute, detailRoute] = state.routes;
   const listDescriptor = isWideLayout && tabsRoute ? descriptors[tabsRoute.key] : undefined;

@@ -52,16 +52,18 @@ export function Overlay({
   }
   useOverlayRegistration(isPresented);
 
+  function finishTransition() {
+    setIsPresented(isVisible);
+    // Android's Modal has no onDismiss event.
+    if (!isVisible && Platform.OS === 'android') {
+      onDismissed?.();
+    }
+  }
+
   const progress = useTimingAnimation(
     isVisible ? 1 : 0,
     isVisible ? OPEN_DURATION_MS : CLOSE_DURATION_MS,
-    () => {
-      setIsPresented(isVisible);
-      // Android's Modal has no onDismiss event.
-      if (!isVisible && Platform.OS === 'android') {
-        onDismissed?.();
-      }
-    },
+    { initialValue: 0, onFinish: finishTransition },
   );
   const isAtBottom = placement === 'bottom';
   const translateY = progress.interpolate({
