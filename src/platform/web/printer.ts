@@ -29,10 +29,17 @@ export function createWebPrinter(): Printer {
       // Browsers name the saved PDF after the title of the top-level page.
       const previousTitle = document.title;
       document.title = jobName;
-      frameWindow.addEventListener('afterprint', () => {
+      // Not every browser sends `afterprint`, but the next input also means the dialog has closed.
+      const cleanup = new AbortController();
+      const { signal } = cleanup;
+      const removeFrame = () => {
+        cleanup.abort();
         document.title = previousTitle;
         frame.remove();
-      });
+      };
+      frameWindow.addEventListener('afterprint', removeFrame, { signal });
+      window.addEventListener('pointerdown', removeFrame, { signal, capture: true });
+      window.addEventListener('keydown', removeFrame, { signal, capture: true });
       frameWindow.print();
     },
   };

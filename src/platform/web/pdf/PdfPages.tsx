@@ -38,6 +38,7 @@ export function PdfPages({ pages, viewportSize, zoom, onPageChange }: PdfPagesPr
   const restoreScrollPosition = useEffectEvent(() => {
     const top = (scrollTop * pageWidth) / previousPageWidth.current;
     scrollerRef.current?.scrollTo({ top, left: (pageWidth - viewportSize.width) / 2 });
+    setScrollTop(top);
     previousPageWidth.current = pageWidth;
   });
   useLayoutEffect(() => restoreScrollPosition(), [pageWidth]);
