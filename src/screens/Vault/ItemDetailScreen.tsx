@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, Notice, Screen, Text } from '../../components';
+import { Button, ButtonRow, IconButton, Notice, Screen, Text } from '../../components';
 import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
 import { getCategoryDefinition } from '../../domain/items/categories';
 import type { VaultItem } from '../../domain/vaultContent';
@@ -10,7 +10,7 @@ import { useVaultItem, useVaultRole } from '../../store/vaultStore';
 import { LinkedDocumentsSection } from '../Documents/links/LinkedDocumentsSection';
 import { ItemBody } from './components/ItemBody';
 import { ItemPlaceholderScreen } from './components/ItemPlaceholderScreen';
-import { OwnerMenu } from './detail/OwnerMenu';
+import { OwnerMenu } from './components/OwnerMenu';
 import { SecuredLoansSection } from './detail/SecuredLoansSection';
 import { useDisplayContext } from './hooks/useDisplayContext';
 import { useIsVaultLoading } from './hooks/useIsVaultLoading';
@@ -22,6 +22,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
   const role = useVaultRole(vaultId);
   const context = useDisplayContext(vaultId);
   const isLoading = useIsVaultLoading(vaultId);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [itemBeingDeleted, setItemBeingDeleted] = useState<VaultItem>();
   const item = useVaultItem(vaultId, itemId) ?? itemBeingDeleted;
 
@@ -53,7 +54,15 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
     <Screen
       key={itemId}
       title={getCategoryName(t, getCategoryDefinition(item).id)}
-      actions={isOwner && <OwnerMenu item={item} onDeleteStart={() => setItemBeingDeleted(item)} />}
+      actions={
+        isOwner && (
+          <IconButton
+            icon="dots-horizontal"
+            label={t('common.more')}
+            onPress={() => setIsMenuVisible(true)}
+          />
+        )
+      }
       footer={footer}
     >
       {!isOwner && (
@@ -73,6 +82,14 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
       <Text variant="caption" color="onSurfaceVariant" align="center">
         {t('vault.detail.updated', { date: updateDate })}
       </Text>
+      <OwnerMenu
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        itemId={itemId}
+        title={item.payload.title}
+        onDeleteStart={() => setItemBeingDeleted(item)}
+        onDeleted={() => navigation.goBack()}
+      />
     </Screen>
   );
 }

@@ -14,6 +14,8 @@ import { joinParts } from '../text/nomineeText';
 import { CategoryIcon } from './CategoryIcon';
 import { DeadlineTag } from './DeadlineTag';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ItemRowProps {
   item: ItemContent & { is_unsynced?: boolean };
   onPress?: () => void;
@@ -29,7 +31,7 @@ function formatSubtitle(item: ItemContent): string {
   const format = field?.type === 'identifier' ? field.format : undefined;
   return joinParts([
     getShortInstitutionName(institution),
-    identifier && maskIdentifier(identifier, format),
+    identifier && maskIdentifier(identifier, format).replace(' ', NO_BREAK_SPACE),
   ]);
 }
 
@@ -73,13 +75,20 @@ export function ItemRow({ item, onPress, isShared, isSelected, owedPaise }: Item
   );
 }
 
-export function UnreadableItemRow({ item }: { item: UnreadableItem }) {
+export function UnreadableItemRow({
+  item,
+  onPress,
+}: {
+  item: UnreadableItem;
+  onPress?: () => void;
+}) {
   const { t } = useTranslation();
   return (
     <ListRow
       title={t('vault.item.unreadableTitle')}
       subtitle={t('vault.item.unreadableMessage')}
       leading={<CategoryIcon item={item} />}
+      onPress={onPress}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, TextField } from '../../../components';
 import type { CategoryDefinition } from '../../../domain/items/categories/categoryTypes';
@@ -8,6 +8,7 @@ import {
   type InstitutionSuggestion,
   suggestInstitutions,
 } from '../../../domain/items/institutions';
+import { spacing } from '../../../theme';
 import { joinParts } from '../text/nomineeText';
 import { useFormInput } from './useFormInput';
 
@@ -33,7 +34,7 @@ export function InstitutionInput({ definition, autoFocus }: InstitutionInputProp
   }
 
   return (
-    <View>
+    <View style={styles.field}>
       <TextField
         {...input}
         icon={definition.institutionTypes.length > 0 ? 'bank-outline' : undefined}
@@ -56,3 +57,7 @@ export function InstitutionInput({ definition, autoFocus }: InstitutionInputProp
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+});

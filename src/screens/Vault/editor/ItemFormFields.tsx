@@ -42,7 +42,10 @@ export function ItemFormFields({ categoryId, vaultId, itemId, savedKind }: ItemF
         definition={definition}
         autoFocus={itemId === null && !getValues('title')}
       />
-      <TitleInput nextName={findFirstInputName(definition.mainFields)} />
+      <TitleInput
+        nextName={findFirstInputName(definition.mainFields)}
+        hint={itemId === null ? t('vault.editor.optionalHint') : null}
+      />
       <FieldInputs fields={definition.mainFields} {...scope} />
       {definition.nomination && <NomineesSection rule={definition.nomination} vaultId={vaultId} />}
       {isOwner && (

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '../../../components';
@@ -25,9 +24,9 @@ export function IdentifierInput({
 }: FormInputProps & { format?: IdentifierFormat }) {
   const { t } = useTranslation();
   const input = useFormInput(props);
-  const [isFocused, setIsFocused] = useState(false);
   const isUnusual = format && input.value.trim() !== '' && !matchesFormat(input.value, format);
-  const hasHint = format === 'card_last_digits' || (isUnusual && !isFocused);
+  // A hint that appeared on blur would move the control that the user is about to press.
+  const hasHint = format === 'card_last_digits' || isUnusual;
 
   return (
     <TextField
@@ -36,11 +35,6 @@ export function IdentifierInput({
       autoCapitalize="characters"
       autoCorrect={false}
       hint={hasHint ? t(`categories.formatHints.${format}`) : null}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => {
-        setIsFocused(false);
-        input.onBlur();
-      }}
     />
   );
 }

@@ -8,7 +8,7 @@ import { suggestTitle } from '../text/categoryText';
 import { type InputName, useFormInput } from './useFormInput';
 
 /** Follows the institution and the subtype until the user writes a title of their own. */
-export function TitleInput({ nextName }: { nextName: InputName | undefined }) {
+export function TitleInput({ nextName, hint }: { nextName?: InputName; hint: string | null }) {
   const { t } = useTranslation();
   const { control, getValues, setValue } = useFormContext<ItemFormValues>();
   const input = useFormInput({ name: 'title', label: t('categories.fields.title'), nextName });
@@ -30,5 +30,5 @@ export function TitleInput({ nextName }: { nextName: InputName | undefined }) {
     }
   }, [suggestion, getValues, setValue]);
 
-  return <TextField {...input} />;
+  return <TextField {...input} hint={hint} />;
 }

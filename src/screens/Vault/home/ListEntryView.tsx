@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardRow, SectionHeader } from '../../../components';
-import { CATEGORY_DEFINITIONS } from '../../../domain/items/categories';
+import { CATEGORY_DEFINITIONS, getCategoryDefinition } from '../../../domain/items/categories';
 import { computeSubtotal, computeTotal, listSecuredLoans } from '../../../domain/items/totals';
 import { isItemInScope } from '../../../domain/shareRecords';
-import type { VaultItem } from '../../../domain/vaultContent';
+import type { UnreadableItem, VaultItem } from '../../../domain/vaultContent';
 import { useSelectedDetailId } from '../../../navigation/selectedDetail';
 import { useSharingStore } from '../../../store/sharingStore';
 import { useVaultItems } from '../../../store/vaultStore';
 import { ItemRow, UnreadableItemRow } from '../components/ItemRow';
+import { OwnerMenu } from '../components/OwnerMenu';
 import { useAmountFormatters } from '../hooks/useAmountFormatters';
+import { getCategoryName } from '../text/categoryText';
 import { isReadable, type ItemGroup, type ListEntry } from './listEntries';
 
 function GroupHeader({ group: { categoryId, items } }: { group: ItemGroup }) {
@@ -49,6 +52,23 @@ function OwnItemRow({ item }: { item: VaultItem }) {
   );
 }
 
+/** An earlier version may still open, so the row leads to the item's history. */
+function OwnUnreadableRow({ item }: { item: UnreadableItem }) {
+  const { t } = useTranslation();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  return (
+    <>
+      <UnreadableItemRow item={item} onPress={() => setIsMenuVisible(true)} />
+      <OwnerMenu
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        itemId={item.id}
+        title={getCategoryName(t, getCategoryDefinition(item).id)}
+      />
+    </>
+  );
+}
+
 export function ListEntryView({ entry }: { entry: ListEntry }) {
   if (entry.type === 'header') {
     return <GroupHeader group={entry.group} />;
@@ -56,7 +76,11 @@ export function ListEntryView({ entry }: { entry: ListEntry }) {
   const { item, isFirst, isLast } = entry;
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
-      {isReadable(item) ? <OwnItemRow item={item} /> : <UnreadableItemRow item={item} />}
+      {isReadable(item) ? (
+        <OwnItemRow item={item} />
+      ) : (
+        <OwnUnreadableRow key={item.id} item={item} />
+      )}
     </CardRow>
   );
 }

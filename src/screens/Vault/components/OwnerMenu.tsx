@@ -2,59 +2,62 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, ConfirmDialog, IconButton, showToast } from '../../../components';
+import { ActionMenu, ConfirmDialog, showToast } from '../../../components';
 import { SOFT_DELETE_RETENTION_DAYS } from '../../../domain/limits';
-import type { VaultItem } from '../../../domain/vaultContent';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useVaultActions } from '../../../store/vaultStore';
 
 interface OwnerMenuProps {
-  item: VaultItem;
-  /** Runs before the item leaves the vault, so that the screen can keep showing it until it closes. */
-  onDeleteStart: () => void;
+  isVisible: boolean;
+  onClose: () => void;
+  itemId: string;
+  title: string;
+  /** Runs before the item leaves the vault, so that a screen can show it until that screen closes. */
+  onDeleteStart?: () => void;
+  onDeleted?: () => void;
 }
 
-export function OwnerMenu({ item, onDeleteStart }: OwnerMenuProps) {
+/** What only the owner can do with an item: open its history, or delete it. */
+export function OwnerMenu({
+  itemId,
+  title,
+  onDeleteStart,
+  onDeleted,
+  ...menuProps
+}: OwnerMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deleteItem } = useVaultActions();
-  const [openOverlay, setOpenOverlay] = useState<'menu' | 'confirmation' | null>(null);
-  const { title } = item.payload;
+  const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAsyncAction(async () => {
-    onDeleteStart();
-    await deleteItem(item.id);
-    setOpenOverlay(null);
-    navigation.goBack();
+    onDeleteStart?.();
+    await deleteItem(itemId);
+    setIsConfirming(false);
+    onDeleted?.();
     showToast(t('vault.detail.deleted', { title }));
   });
 
   return (
     <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('common.more')}
-        onPress={() => setOpenOverlay('menu')}
-      />
       <ActionMenu
-        isVisible={openOverlay === 'menu'}
+        {...menuProps}
         title={title}
-        onClose={() => setOpenOverlay(null)}
         actions={[
           {
             label: t('navigation.pages.ItemHistory'),
             icon: 'history',
-            onPress: () => navigation.navigate('ItemHistory', { itemId: item.id }),
+            onPress: () => navigation.navigate('ItemHistory', { itemId }),
           },
           {
             label: t('common.delete'),
             icon: 'trash-can-outline',
             isDestructive: true,
-            onPress: () => setOpenOverlay('confirmation'),
+            onPress: () => setIsConfirming(true),
           },
         ]}
       />
       <ConfirmDialog
-        isVisible={openOverlay === 'confirmation'}
+        isVisible={isConfirming}
         isDestructive
         icon="trash-can-outline"
         title={t('vault.detail.deleteTitle', { title })}
@@ -63,7 +66,7 @@ export function OwnerMenu({ item, onDeleteStart }: OwnerMenuProps) {
         isBusy={deletion.isBusy}
         errorMessage={deletion.errorMessage}
         onConfirm={deletion.run}
-        onCancel={() => setOpenOverlay(null)}
+        onCancel={() => setIsConfirming(false)}
       />
     </>
   );
