@@ -18,6 +18,7 @@ export function createBaseConfig(mode: string): UserConfig {
   };
   return {
     publicDir: resolve(PROJECT_DIRECTORY, 'web/public'),
+    cacheDir: resolve(PROJECT_DIRECTORY, 'build/vite'),
     envDir: PROJECT_DIRECTORY,
     // The settings of .env.example. Vite puts only these variables in the bundle.
     envPrefix: [

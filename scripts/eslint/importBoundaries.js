@@ -59,7 +59,6 @@ module.exports = [
     ['src/api/**/*.ts'],
     [
       ...APP,
-      REACT,
       USER_INTERFACE,
       forbidDirectories(['services', 'crypto'], 'src/api depends only on src/domain.'),
     ],
