@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 
+import { useAccountStore } from '../../src/store/accountStore';
 import { BillingControls } from '../billing/BillingControls';
 import type { LocalEnvironment } from '../localEnvironment';
 import { DEV_COLORS, DevButton, DevSection, DevText } from './controlParts';
@@ -15,11 +16,12 @@ interface DevControlsProps extends PropsWithChildren {
 export function DevControls({ environment, children }: DevControlsProps) {
   const [isOpen, setIsOpen] = useState(false);
   const mailedCode = useMailedCode(environment.inboxUrl);
+  const isOnboarding = useAccountStore(state => state.phase.name === 'onboarding');
   const closePanel = () => setIsOpen(false);
 
   return (
     <>
-      {mailedCode?.isRecent && (
+      {isOnboarding && mailedCode?.isRecent && (
         <Text style={styles.codeBanner}>Mailed code: {mailedCode.code}</Text>
       )}
       <Pressable
@@ -34,6 +36,7 @@ export function DevControls({ environment, children }: DevControlsProps) {
       <Modal transparent visible={isOpen} animationType="fade" onRequestClose={closePanel}>
         <View style={styles.backdrop}>
           <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
+            <DevButton label="Close" onPress={closePanel} />
             <DevSection title="Latest sign-in code">
               <DevText>
                 {mailedCode ? `${mailedCode.code}, mailed to ${mailedCode.email}` : 'None yet.'}
@@ -42,7 +45,6 @@ export function DevControls({ environment, children }: DevControlsProps) {
             <TestLoginControls inboxUrl={environment.inboxUrl} onSignedIn={closePanel} />
             <BillingControls />
             {children}
-            <DevButton label="Close" onPress={closePanel} />
           </ScrollView>
         </View>
       </Modal>
