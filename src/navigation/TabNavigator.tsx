@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { DocumentsScreen } from '../screens/Documents/DocumentsScreen';
@@ -7,14 +7,10 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { AddSheet } from '../screens/Vault/AddSheet';
 import { VaultHomeScreen } from '../screens/Vault/VaultHomeScreen';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
+import { renderTabLayout, renderTabScene } from './TabScene';
 import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
-
-function renderTabScene({ route, children }: { route: { key: string }; children: ReactElement }) {
-  return <TabScene routeKey={route.key}>{children}</TabScene>;
-}
 
 export function TabNavigator() {
   const isWideLayout = useIsWideLayout();
@@ -29,6 +25,7 @@ export function TabNavigator() {
     <>
       <Tab.Navigator
         tabBar={renderTabBar}
+        layout={renderTabLayout}
         screenLayout={renderTabScene}
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}
