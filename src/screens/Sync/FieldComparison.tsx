@@ -16,6 +16,9 @@ export interface ComparedVersion {
 
 type ColumnTone = 'info' | 'primary';
 
+/** An amount or identifier this long breaks in the middle unless it is set smaller. */
+const LONG_TOKEN_PATTERN = /^\S{15,}$/;
+
 function ColumnHeading({ version, tone }: { version: ComparedVersion; tone: ColumnTone }) {
   const { tones } = useAppTheme();
   return (
@@ -46,7 +49,7 @@ function ValueCell({ heading, text, tone }: ValueCellProps) {
     <View style={[styles.cell, { backgroundColor: tones[tone].background }]}>
       <Text
         selectable
-        variant={text === undefined ? 'body' : 'label'}
+        variant={LONG_TOKEN_PATTERN.test(value) ? 'tag' : 'label'}
         color={text === undefined ? 'onSurfaceVariant' : 'onSurface'}
         accessibilityLabel={`${heading}: ${value}`}
       >
@@ -93,5 +96,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: spacing.sm },
   heading: { flex: 1, paddingTop: spacing.sm, borderTopWidth: 3 },
   field: { gap: spacing.xs },
-  cell: { flex: 1, padding: 10, borderRadius: radii.input },
+  cell: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: 10, borderRadius: radii.input },
 });

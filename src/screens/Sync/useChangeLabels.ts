@@ -16,6 +16,6 @@ export function useChangeLabels() {
     getAuthorName: (userId: string) =>
       userId === ownId ? t('sync.you') : (getPersonName(userId) ?? t('sync.someoneElse')),
     formatTime: (time: Timestamp) =>
-      `${formatCalendarDate(getLocalDate(time), language)}, ${lightFormat(time, 'h:mm aaa')}`,
+      `${formatCalendarDate(getLocalDate(time), language)}, ${lightFormat(time, 'h:mm\u00A0aaa')}`,
   };
 }

@@ -1,6 +1,8 @@
+import type * as z from 'zod';
+
 import type { ServiceDependencies } from '../../appDependencies';
 import { decryptJson, encryptJson } from '../../crypto/aead';
-import { AppError } from '../../domain/errors';
+import { AppError, getErrorCode } from '../../domain/errors';
 import { assertSessionOpen, type EncryptedStorage, type UnlockedAccount } from './sessionContext';
 
 /** Android cannot read back a stored value above about 2 MB. */
@@ -34,6 +36,12 @@ export function createEncryptedStorage(
     return [keyPrefix + name, envelope];
   }
 
+  function decryptEntry(name: string, envelope: string): Promise<unknown> {
+    return decryptJson(crypto, keys.cacheKey, envelope, ['cache', userId, name]).catch(() => {
+      throw new AppError('decryption_failed', `Value ${name} is damaged`);
+    });
+  }
+
   return {
     async readValue(name, schema) {
       const key = keyPrefix + name;
@@ -41,9 +49,7 @@ export function createEncryptedStorage(
       if (envelope === null || envelope === undefined) {
         return null;
       }
-      return schema.parse(
-        await decryptJson(crypto, keys.cacheKey, envelope, ['cache', userId, name]),
-      );
+      return schema.parse(await decryptEntry(name, envelope));
     },
     async writeValues(entries) {
       const encryptedEntries = await Promise.all(
@@ -63,4 +69,20 @@ export function createEncryptedStorage(
         .map(key => key.slice(keyPrefix.length));
     },
   };
+}
+
+/** Resolves to null for a damaged value, which nothing can recover and which must not block unlocking. */
+export async function readIntactValue<Schema extends z.ZodType>(
+  encryptedStorage: EncryptedStorage,
+  name: string,
+  schema: Schema,
+): Promise<z.output<Schema> | null> {
+  try {
+    return await encryptedStorage.readValue(name, schema);
+  } catch (error) {
+    if (getErrorCode(error) !== 'decryption_failed') {
+      throw error;
+    }
+    return null;
+  }
 }

@@ -31,6 +31,15 @@ it('keeps a moved entry at the end across a restart', async () => {
   expect(await readStoredIds()).toEqual(['a', 'b', 'c']);
 });
 
+it('opens the other entries when one is damaged', async () => {
+  const { storage, readStoredIds } = await setUpQueue();
+  const [firstKey = ''] = storage.values.keys();
+
+  storage.values.set(firstKey, 'not base64!');
+
+  expect(await readStoredIds()).toEqual(['a', 'b']);
+});
+
 it('does not show an entry whose write failed', async () => {
   const { queue, storage } = await setUpQueue();
   storage.writeFaults.failNextCalls();

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { ObservableState } from '../observableState';
+import { readIntactValue } from './encryptedStorage';
 import { createMutex } from './mutex';
 import type { EncryptedStorage } from './sessionContext';
 
@@ -27,7 +28,7 @@ export async function openPersistentQueue<Entry extends { id: string }>(
 
   const names = await encryptedStorage.listNames(getName(''));
   const storedValues = await Promise.all(
-    names.map(name => encryptedStorage.readValue(name, storedEntrySchema)),
+    names.map(name => readIntactValue(encryptedStorage, name, storedEntrySchema)),
   );
   const sortedValues = storedValues
     .filter(value => value !== null)

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { getErrorCode } from '../../domain/errors';
+import { readIntactValue } from '../session/encryptedStorage';
 import type { EncryptedStorage } from '../session/sessionContext';
 
 /** At 3 UTF-8 bytes a character, a full page is 800,000 characters of base64. */
@@ -58,22 +58,6 @@ function assignPages<Entry extends { id: string }>(
   return nextPages;
 }
 
-/** AES-GCM proves that this app wrote the value, so it is not validated again. */
-async function readIntactValue<Value>(
-  encryptedStorage: EncryptedStorage,
-  name: string,
-): Promise<Value | null> {
-  try {
-    return await encryptedStorage.readValue(name, z.custom<Value>());
-  } catch (error) {
-    // A storage failure may be temporary. Any other failure means that the value is damaged.
-    if (getErrorCode(error) === 'storage_failed') {
-      throw error;
-    }
-    return null;
-  }
-}
-
 /** The stored values are `<storeName>/manifest` and `<storeName>/page/<index>`. */
 export async function openPagedStore<Metadata, Entry extends { id: string }>(
   encryptedStorage: EncryptedStorage,
@@ -82,10 +66,14 @@ export async function openPagedStore<Metadata, Entry extends { id: string }>(
   const manifestName = `${storeName}/manifest`;
   const getPageName = (index: number) => `${storeName}/page/${index}`;
 
-  const manifest = await readIntactValue<Manifest<Metadata>>(encryptedStorage, manifestName);
+  // AES-GCM proves that this app wrote the values, so their schemas check nothing.
+  const manifestSchema = z.custom<Manifest<Metadata>>();
+  const pageSchema = z.custom<Entry[]>();
+
+  const manifest = await readIntactValue(encryptedStorage, manifestName, manifestSchema);
   const readPages = await Promise.all(
     Array.from({ length: manifest?.page_count ?? 0 }, (_value, index) =>
-      readIntactValue<Entry[]>(encryptedStorage, getPageName(index)),
+      readIntactValue(encryptedStorage, getPageName(index), pageSchema),
     ),
   );
   const intactPages = readPages.filter(page => page !== null);

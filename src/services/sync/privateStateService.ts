@@ -6,6 +6,7 @@ import type { PrivateStateRecord } from '../../domain/accountRecords';
 import { AppError } from '../../domain/errors';
 import { savePrivateStateOperation } from '../../domain/operations/syncOperations';
 import { type PrivateState, privateStateSchema } from '../../domain/privateState';
+import { readIntactValue } from '../session/encryptedStorage';
 import { createMutex } from '../session/mutex';
 import type { SessionContext } from '../session/sessionContext';
 import { reuseIfEqual } from './reuseIfEqual';
@@ -52,7 +53,8 @@ export async function createPrivateStateService(
   { dependencies: { api, crypto }, encryptedStorage, keys, userId }: SessionContext,
   requestSync: () => void,
 ): Promise<PrivateStateService & PrivateStateSyncSteps> {
-  let stored = (await encryptedStorage.readValue(STORAGE_NAME, storedStateSchema)) ?? INITIAL_STATE;
+  let stored =
+    (await readIntactValue(encryptedStorage, STORAGE_NAME, storedStateSchema)) ?? INITIAL_STATE;
   const store = createStore(() => applyChanges(stored));
   const mutex = createMutex();
   const getAssociatedData = (version: number) => ['private_state', userId, version] as const;

@@ -1,7 +1,6 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { VaultItem } from '../../domain/vaultContent';
 import type { ItemHeader, ReplicaItem, VaultReplica } from '../sync/replicaTypes';
+import { reuseIfEqual } from '../sync/reuseIfEqual';
 import { isFailed, isPending, type QueuedMutation } from './queuedMutation';
 import type { FailedMutation, VaultItems, VaultState } from './vaultTypes';
 
@@ -56,10 +55,6 @@ function applyMutation(
   };
 }
 
-function reuseIfShallowEqual<Value>(previous: Value | undefined, next: Value): Value {
-  return previous !== undefined && shallow(previous, next) ? previous : next;
-}
-
 /**
  * Returns a function that applies the queue to the replicas. Whatever did not change keeps its
  * identity from call to call, so that rows and lists do not render again.
@@ -84,7 +79,7 @@ export function createVaultViewBuilder(userId: string) {
     for (const mutation of mutations) {
       const mutatedItem = applyMutation(itemsById.get(mutation.item_id), mutation, userId);
       if (mutatedItem !== undefined) {
-        const item = reuseIfShallowEqual(mutatedItems.get(mutation), mutatedItem);
+        const item = reuseIfEqual(mutatedItems.get(mutation), mutatedItem);
         mutatedItems.set(mutation, item);
         itemsById.set(item.id, item);
       }
@@ -95,10 +90,10 @@ export function createVaultViewBuilder(userId: string) {
     const unreadableItems = [...(replica?.unreadableItems.values() ?? [])].filter(
       ({ id, deleted_at }) => deleted_at === null && !mutations.some(entry => entry.item_id === id),
     );
-    return reuseIfShallowEqual(previous, {
-      items: reuseIfShallowEqual(previous?.items, items),
-      deletedItems: reuseIfShallowEqual(previous?.deletedItems, deletedItems),
-      unreadableItems: reuseIfShallowEqual(previous?.unreadableItems, unreadableItems),
+    return reuseIfEqual(previous, {
+      items: reuseIfEqual(previous?.items, items),
+      deletedItems: reuseIfEqual(previous?.deletedItems, deletedItems),
+      unreadableItems: reuseIfEqual(previous?.unreadableItems, unreadableItems),
     });
   }
 
@@ -151,9 +146,9 @@ export function createVaultViewBuilder(userId: string) {
       .filter(isFailed)
       .map(mutation => describeFailure(mutation, replicas[mutation.vault_id]));
     return {
-      vaults: reuseIfShallowEqual(previous?.vaults, vaults),
+      vaults: reuseIfEqual(previous?.vaults, vaults),
       unsyncedCount: mutations.filter(isPending).length,
-      failedMutations: reuseIfShallowEqual(previous?.failedMutations, failedMutations),
+      failedMutations: reuseIfEqual(previous?.failedMutations, failedMutations),
     };
   };
 }
