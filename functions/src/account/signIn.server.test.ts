@@ -21,7 +21,7 @@ const createWrongCode = (code: string) => (code === '000000' ? '000001' : '00000
 
 async function requestCode(email: string): Promise<string> {
   await server.callOperation(null, requestSignInCodeOperation, { email, language: 'en' });
-  return parseSignInCode(server.sentMail.at(-1)!)!;
+  return parseSignInCode({ text: server.sentMail.at(-1)?.text ?? '' }) ?? '';
 }
 
 function verifyCode(email: string, code: string) {

@@ -34,15 +34,16 @@ export function RecoveryCheckScreen({ navigation }: RootScreenProps<'RecoveryChe
             isBusy={check.isBusy}
             onPress={() => input.submitPhrase(check.run)}
           />
-          <Button
-            variant="text"
-            label={t('account.check.lost')}
-            onPress={() => navigation.replace('RecoveryPhrase')}
-          />
         </>
       }
     >
       <Text variant="bodyLarge">{t('account.check.message')}</Text>
+      <Button
+        isCompact
+        variant="tonal"
+        label={t('account.check.lost')}
+        onPress={() => navigation.replace('RecoveryPhrase')}
+      />
       <RecoveryPhraseField {...input.fieldProps} />
     </Screen>
   );

@@ -1,9 +1,12 @@
+import assert from 'node:assert';
+
 import { TEST_PIN } from '../../../dev/testLogins';
 import { createManualClock } from '../../../testing/fakes/manualClock';
 import { createTestAccount, type TestDevice } from '../../../testing/server/testDevice';
 import { setUpTestServer } from '../../../testing/server/testServer';
 import { waitUntil } from '../../../testing/waitUntil';
 import { DAY_MS, MINUTE_MS } from '../../domain/primitives';
+import { createDocumentIntakeService } from '../documents/documentIntakeService';
 import { createAccountService } from './createAccountService';
 
 const server = setUpTestServer();
@@ -132,7 +135,9 @@ describe('the keychain', () => {
     const device = await createTestAccount(server);
     await device.account.enableBiometrics(TEST_PIN, 'Enable');
     device.account.lockApp();
-    return { device, keyStore: device.platform.keyStore! };
+    const { keyStore } = device.platform;
+    assert(keyStore !== null);
+    return { device, keyStore };
   }
 
   it('unlocks with biometrics', async () => {
@@ -216,5 +221,17 @@ describe('auto-lock', () => {
 
   it('counts a sleep during which the monotonic clock stopped', async () => {
     expect(await returnFromBackground(0, 5 * MINUTE_MS)).toBe('locked');
+  });
+
+  it('makes no exception for an open file picker', async () => {
+    const device = await createTestAccount(server);
+    const { clock, filePicker, lifecycle } = device.platform;
+    jest.spyOn(filePicker, 'pickDocuments').mockReturnValue(new Promise(() => undefined));
+    const intake = createDocumentIntakeService(device.dependencies, device.account.state);
+    void intake.pickFiles({ userId: device.userId, target: { type: 'vault' } }, 'files');
+    lifecycle.setInForeground(false);
+    clock.advanceTime(5 * MINUTE_MS);
+    lifecycle.setInForeground(true);
+    expect(getPhaseName(device)).toBe('locked');
   });
 });

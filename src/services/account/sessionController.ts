@@ -57,7 +57,13 @@ export function createSessionController(
       closeSignal.addEventListener('abort', cleanUp);
     }
 
-    runOnClose(await instanceLock.acquireLock(() => lockApp('other_tab')));
+    function handleLockLoss(): void {
+      if (!closeSignal.aborted) {
+        lockApp('other_tab');
+      }
+    }
+
+    runOnClose(await instanceLock.acquireLock(handleLockLoss));
     const record = await records.getRecord();
     const entropy = crypto.decodeBase64(secrets.entropy);
     const keys = await deriveAccountKeys(crypto, entropy, secrets.wrapped_private_key);

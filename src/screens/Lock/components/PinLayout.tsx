@@ -70,8 +70,15 @@ export function PinLayout(props: PinLayoutProps) {
       <GradientBackground variant="lock" />
       <ScrollView contentContainerStyle={styles.content}>
         {height >= ILLUSTRATION_MIN_HEIGHT && <Illustration name="trunk" size={132} isOnBrand />}
-        <View style={[styles.titles, onBack && styles.besideBackButton]}>
-          <Text variant="display" color="onBrand" align="center" numberOfLines={2} isHeading>
+        <View style={styles.titles}>
+          <Text
+            variant="display"
+            color="onBrand"
+            align="center"
+            numberOfLines={2}
+            isHeading
+            style={onBack && styles.besideBackButton}
+          >
             {props.title}
           </Text>
           <Text variant="bodyLarge" color="onBrandMuted" align="center">
@@ -117,8 +124,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, outlineWidth: 0 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   titles: { gap: spacing.xs, maxWidth: 360, marginTop: spacing.sm, marginBottom: spacing.xxl },
-  besideBackButton: { paddingHorizontal: spacing.huge },
-  status: { justifyContent: 'center', maxWidth: 340, minHeight: 48, paddingVertical: spacing.xs },
+  besideBackButton: { paddingHorizontal: spacing.xxxl },
+  status: { justifyContent: 'center', maxWidth: 340, minHeight: 48, paddingVertical: spacing.md },
   footer: { minHeight: 44, marginTop: spacing.md },
   backButton: { position: 'absolute', left: spacing.lg },
 });

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, ErrorNotice, Notice, TextField } from '../../../components';
+import { Button, ErrorNotice, Notice, Text, TextField } from '../../../components';
 import { isRetryableError } from '../../../domain/errors';
 import { SIGN_IN_CODE_LENGTH } from '../../../domain/operations/accountOperations';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDependencies } from '../../../store/appContext';
+import { spacing } from '../../../theme';
 import { useCountdown } from '../../Lock/hooks/useCountdown';
 
 const RESEND_DELAY_MS = 30_000;
@@ -68,21 +69,23 @@ export function CodeForm({ onSubmit, onResend }: CodeFormProps) {
         isDisabled={code.length < SIGN_IN_CODE_LENGTH}
         onPress={() => submission.run(code)}
       />
-      <Button
-        variant="text"
-        label={
-          resendSeconds > 0
-            ? t('account.code.resendIn', { seconds: resendSeconds })
-            : t('account.code.resend')
-        }
-        isBusy={resending.isBusy}
-        isDisabled={resendSeconds > 0}
-        onPress={resending.run}
-      />
+      {resendSeconds > 0 ? (
+        <Text color="onSurfaceVariant" align="center" isTabular style={styles.resendWait}>
+          {t('account.code.resendIn', { seconds: resendSeconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          label={t('account.code.resend')}
+          isBusy={resending.isBusy}
+          onPress={resending.run}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   input: { fontSize: 26, fontWeight: '700', letterSpacing: 10, textAlign: 'center' },
+  resendWait: { paddingVertical: spacing.md },
 });

@@ -16,6 +16,7 @@ interface StepLayoutProps extends PropsWithChildren {
   message: string;
   illustration?: IllustrationName;
   onBack: () => void;
+  actions?: ReactNode;
   footer?: ReactNode;
 }
 

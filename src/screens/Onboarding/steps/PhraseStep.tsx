@@ -7,20 +7,16 @@ import type { StepProps } from '../components/StepLayout';
 export function PhraseStep({ onboarding }: StepProps) {
   const { t } = useTranslation();
   return (
-    <Screen
-      title={t('account.phrase.writeTitle')}
-      onBack={onboarding.goBack}
-      footer={
-        <Button
-          label={t('account.phrase.written')}
-          onPress={() => onboarding.pushStep('confirmWords')}
-        />
-      }
-    >
+    <Screen title={t('account.phrase.writeTitle')} onBack={onboarding.goBack}>
       <Text variant="bodyLarge">{t('account.phrase.writeMessage')}</Text>
       <Notice tone="warning" message={t('account.phrase.lossWarning')} />
       <RecoveryWordGrid words={onboarding.draft.words} />
       <Notice tone="primary" message={t('account.phrase.secrecyWarning')} />
+      {/* Not a fixed footer: on a small phone the user has to scroll past all 24 words. */}
+      <Button
+        label={t('account.phrase.written')}
+        onPress={() => onboarding.pushStep('confirmWords')}
+      />
     </Screen>
   );
 }

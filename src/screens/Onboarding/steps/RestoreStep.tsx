@@ -16,20 +16,21 @@ export function RestoreStep({ onboarding }: StepProps) {
       title={t('account.restore.title')}
       message={t('account.restore.message')}
       onBack={onboarding.goBack}
+      actions={
+        <Button
+          isCompact
+          variant="text"
+          label={t('account.restore.lost')}
+          onPress={() => onboarding.pushStep('startAgain')}
+        />
+      }
       footer={
-        <>
-          <TicketedSubmit
-            onboarding={onboarding}
-            label={t('common.continue')}
-            action={restore}
-            onPress={() => input.submitPhrase(restore.run)}
-          />
-          <Button
-            variant="text"
-            label={t('account.restore.lost')}
-            onPress={() => onboarding.pushStep('startAgain')}
-          />
-        </>
+        <TicketedSubmit
+          onboarding={onboarding}
+          label={t('common.continue')}
+          action={restore}
+          onPress={() => input.submitPhrase(restore.run)}
+        />
       }
     >
       <RecoveryPhraseField {...input.fieldProps} />
