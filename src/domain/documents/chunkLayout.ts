@@ -4,6 +4,9 @@ export const CHUNK_PLAINTEXT_BYTES = 256 * 1024;
 /** The 12-byte nonce and the 16-byte tag. */
 export const CHUNK_OVERHEAD_BYTES = 28;
 
+/** `SubtleCrypto` works off the JavaScript thread, so a batch uses several cores and 1 MiB. */
+const CHUNKS_PER_BATCH = 4;
+
 export function getChunkCount(sizeBytes: number): number {
   return Math.ceil(sizeBytes / CHUNK_PLAINTEXT_BYTES);
 }
@@ -12,4 +15,12 @@ export function getChunkCount(sizeBytes: number): number {
 export function getChunkRange(sizeBytes: number, chunkIndex: number) {
   const offset = chunkIndex * CHUNK_PLAINTEXT_BYTES;
   return { offset, length: Math.min(CHUNK_PLAINTEXT_BYTES, sizeBytes - offset) };
+}
+
+/** Consecutive chunk indexes that are encrypted or decrypted at the same time. */
+export function listChunkBatches(chunkCount: number): number[][] {
+  const indexes = Array.from({ length: chunkCount }, (_, chunkIndex) => chunkIndex);
+  return indexes
+    .filter(chunkIndex => chunkIndex % CHUNKS_PER_BATCH === 0)
+    .map(firstIndex => indexes.slice(firstIndex, firstIndex + CHUNKS_PER_BATCH));
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   CardRow,
@@ -16,6 +17,7 @@ import { useIntakeActions } from '../../store/documentIntakeStore';
 import { useVaultDocuments } from '../../store/documentStore';
 import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId, useVaultItems } from '../../store/vaultStore';
+import { spacing } from '../../theme';
 import { LoadingVaultState } from '../Vault/home/LoadingVaultState';
 import { DocumentNotices } from './components/DocumentNotices';
 import { DocumentRow } from './components/DocumentRow';
@@ -97,7 +99,7 @@ export function DocumentsScreen() {
           <>
             <DocumentNotices unreadableCount={vault?.unreadableCount ?? 0} />
             {documents.length > 0 && (
-              <>
+              <View style={styles.controls}>
                 <DocumentsSummary
                   documents={documents}
                   attachedCount={documents.filter(entry => getItemTitles(entry).length > 0).length}
@@ -108,7 +110,7 @@ export function DocumentsScreen() {
                   placeholder={t('documents.list.search')}
                 />
                 <LabelFilter documents={documents} value={label} onChange={setLabel} />
-              </>
+              </View>
             )}
           </>
         }
@@ -124,3 +126,7 @@ export function DocumentsScreen() {
     </DocumentDropZone>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md, paddingBottom: spacing.md },
+});

@@ -9,7 +9,7 @@ import { setUpTestServer } from '../../../testing/server/testServer';
 import { CHUNK_PLAINTEXT_BYTES } from '../../domain/documents/chunkLayout';
 
 const server = setUpTestServer();
-const pdf = createTestPdf(2.5 * CHUNK_PLAINTEXT_BYTES);
+const pdf = createTestPdf(5.5 * CHUNK_PLAINTEXT_BYTES);
 /** A second device of the owner, which has the record but none of the content. */
 let device: SignedInDevice;
 let documentId: string;
@@ -38,7 +38,7 @@ async function writeCiphertext(chunkIndex: number, ciphertext: Buffer): Promise<
 }
 
 async function removeLastChunk(): Promise<void> {
-  await (await getChunkReference(2)).delete();
+  await (await getChunkReference(5)).delete();
 }
 
 async function swapChunks(): Promise<void> {
@@ -82,7 +82,7 @@ it('resumes an interrupted download without fetching a chunk twice', async () =>
   await openContent();
 
   const requests = device.network.requests.filter(({ name }) => name === 'downloadDocumentChunk');
-  expect(requests).toHaveLength(3);
+  expect(requests).toHaveLength(6);
 });
 
 it('opens offline after it was opened once', async () => {

@@ -1,4 +1,5 @@
 import { type ChunkCipher, createChunkCipher } from '../../crypto/chunkCipher';
+import { listChunkBatches } from '../../domain/documents/chunkLayout';
 import { getExportFileName } from '../../domain/documents/fileNames';
 import { AppError } from '../../domain/errors';
 import { downloadDocumentChunkOperation } from '../../domain/operations/documentOperations';
@@ -18,8 +19,18 @@ function assertTransferActive(context: DocumentContext, { signal }: TransferOpti
   }
 }
 
-/** Prefers the device's copy of a chunk, and downloads one that is missing or damaged there. */
-async function loadChunk(
+/** Resolves to null if the device's copy of the chunk is missing or damaged. */
+async function readStoredChunk(
+  context: DocumentContext,
+  documentId: string,
+  cipher: ChunkCipher,
+  chunkIndex: number,
+): Promise<Bytes | null> {
+  const ciphertext = await context.chunkFiles.readChunk(documentId, chunkIndex);
+  return ciphertext && cipher.decryptChunk(chunkIndex, ciphertext).catch(() => null);
+}
+
+async function downloadChunk(
   context: DocumentContext,
   document: VaultDocument,
   cipher: ChunkCipher,
@@ -27,11 +38,6 @@ async function loadChunk(
   options: ReadOptions,
 ): Promise<Bytes> {
   const { api, crypto } = context.dependencies;
-  const stored = await context.chunkFiles.readChunk(document.id, chunkIndex);
-  const cached = stored && (await cipher.decryptChunk(chunkIndex, stored).catch(() => null));
-  if (cached !== null) {
-    return cached;
-  }
   if (document.version === 0) {
     throw new AppError('document_incomplete', `Upload ${document.id} has no chunk ${chunkIndex}`);
   }
@@ -58,10 +64,19 @@ export async function readChunks(
 ): Promise<void> {
   const cipher = await createChunkCipher(context.dependencies.crypto, document);
   const chunkCount = document.payload.chunk_count;
-  for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
-    assertTransferActive(context, options);
-    await onChunk(await loadChunk(context, document, cipher, chunkIndex, options));
-    options.onProgress?.((chunkIndex + 1) / chunkCount);
+  for (const batch of listChunkBatches(chunkCount)) {
+    const storedChunks = await Promise.all(
+      batch.map(chunkIndex => readStoredChunk(context, document.id, cipher, chunkIndex)),
+    );
+    // Downloads run one at a time, so that each meets its timeout on a slow connection.
+    for (const [batchIndex, chunkIndex] of batch.entries()) {
+      assertTransferActive(context, options);
+      await onChunk(
+        storedChunks[batchIndex] ??
+          (await downloadChunk(context, document, cipher, chunkIndex, options)),
+      );
+      options.onProgress?.((chunkIndex + 1) / chunkCount);
+    }
   }
 }
 

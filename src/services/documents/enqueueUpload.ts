@@ -1,12 +1,30 @@
 import { createChunkCipher, createContentKey } from '../../crypto/chunkCipher';
-import { getChunkCount, getChunkRange } from '../../domain/documents/chunkLayout';
+import { getChunkCount, getChunkRange, listChunkBatches } from '../../domain/documents/chunkLayout';
 import { assertDocumentSize } from '../../domain/documents/inspectFile';
 import { AppError } from '../../domain/errors';
+import type { Bytes } from '../../platform/types';
 import { assertSessionOpen, type DocumentContext } from './documentContext';
 import type { QueuedUpload } from './documentQueues';
-import type { NewDocument } from './documentTypes';
+import type { DocumentContent, NewDocument } from './documentTypes';
 
-/** Encrypts the content one chunk at a time. The queue entry is written last, so it is complete. */
+/** Reads in order, because `content` may be a stream. */
+async function readBatch(content: DocumentContent, batch: number[]) {
+  const plaintexts: [chunkIndex: number, plaintext: Bytes][] = [];
+  for (const chunkIndex of batch) {
+    const { offset, length } = getChunkRange(content.sizeBytes, chunkIndex);
+    const plaintext = await content.readRange(offset, length);
+    if (plaintext.length !== length) {
+      throw new AppError(
+        'file_damaged',
+        `Read ${plaintext.length} of ${length} bytes at ${offset}`,
+      );
+    }
+    plaintexts.push([chunkIndex, plaintext]);
+  }
+  return plaintexts;
+}
+
+/** Encrypts the content one batch at a time. The queue entry is written last, so it is complete. */
 export async function enqueueUpload(
   context: DocumentContext,
   document: NewDocument,
@@ -35,18 +53,15 @@ export async function enqueueUpload(
   };
 
   const cipher = await createChunkCipher(crypto, upload);
-  for (let chunkIndex = 0; chunkIndex < upload.payload.chunk_count; chunkIndex++) {
-    const { offset, length } = getChunkRange(content.sizeBytes, chunkIndex);
-    const plaintext = await content.readRange(offset, length);
-    if (plaintext.length !== length) {
-      throw new AppError(
-        'file_damaged',
-        `Read ${plaintext.length} of ${length} bytes at ${offset}`,
-      );
-    }
-    const ciphertext = await cipher.encryptChunk(chunkIndex, plaintext);
+  for (const batch of listChunkBatches(upload.payload.chunk_count)) {
+    const plaintexts = await readBatch(content, batch);
     assertSessionOpen(context);
-    await context.chunkFiles.writeChunk(upload.id, chunkIndex, ciphertext);
+    await Promise.all(
+      plaintexts.map(async ([chunkIndex, plaintext]) => {
+        const ciphertext = await cipher.encryptChunk(chunkIndex, plaintext);
+        await context.chunkFiles.writeChunk(upload.id, chunkIndex, ciphertext);
+      }),
+    );
   }
   await context.queues.uploads.putEntries([upload]);
 }

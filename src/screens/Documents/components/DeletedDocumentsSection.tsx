@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardGroup, ListRow, Section, showToast } from '../../../components';
+import { Button, CardGroup, ListRow, Section, showToast, Text } from '../../../components';
 import { countRetentionDays } from '../../../domain/items/softDeletion';
 import type { VaultDocument } from '../../../domain/vaultContent';
 import { getErrorMessage } from '../../../i18n/errorMessages';
@@ -57,6 +57,9 @@ export function DeletedDocumentsSection({ rows }: { rows: DeletedDocument[] }) {
           />
         ))}
       </CardGroup>
+      <Text variant="caption" color="onSurfaceVariant">
+        {t('documents.delete.restoreHint')}
+      </Text>
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import type { VaultDocument, VaultItem } from '../../../domain/vaultContent';
 import { useDocumentActions } from '../../../store/documentStore';
 import { useVaultItems } from '../../../store/vaultStore';
 import { CategoryIcon } from '../../Vault/components/CategoryIcon';
+import { sortByTitle } from '../../Vault/home/listEntries';
 import { LinkSheet } from '../links/LinkSheet';
 
 interface AttachedItemsSectionProps {
@@ -24,7 +25,7 @@ export function AttachedItemsSection({ document, isOwner }: AttachedItemsSection
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { updateDocument } = useDocumentActions();
-  const items = useVaultItems(document.vault_id)?.items ?? [];
+  const items = sortByTitle(useVaultItems(document.vault_id)?.items ?? []);
   const attachedItems = items.filter(({ id }) => document.item_ids.includes(id));
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const openSheet = () => setIsSheetVisible(true);

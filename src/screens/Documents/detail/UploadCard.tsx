@@ -17,7 +17,7 @@ export function UploadCard({ document, upload, onCancel }: UploadCardProps) {
   const { t } = useTranslation();
   const retry = useAsyncAction(useDocumentActions().retryUpload);
   return (
-    <Card>
+    <>
       {upload.phase === 'queued' && (
         <Notice
           tone="warning"
@@ -27,7 +27,7 @@ export function UploadCard({ document, upload, onCancel }: UploadCardProps) {
         />
       )}
       {upload.phase === 'uploading' && (
-        <>
+        <Card>
           <Text variant="rowTitle" isTabular>
             {t('documents.upload.uploading', { percent: Math.round(upload.progress * 100) })}
           </Text>
@@ -35,7 +35,7 @@ export function UploadCard({ document, upload, onCancel }: UploadCardProps) {
             value={upload.progress}
             label={t('documents.upload.progressLabel', { name: document.payload.file_name })}
           />
-        </>
+        </Card>
       )}
       {upload.phase === 'refused' && (
         <Notice
@@ -49,6 +49,6 @@ export function UploadCard({ document, upload, onCancel }: UploadCardProps) {
       )}
       <ErrorNotice message={retry.errorMessage} />
       <Button isCompact variant="text" label={t('documents.upload.cancel')} onPress={onCancel} />
-    </Card>
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, EmptyState, IconButton, Screen, TextField } from '../../../components';
 
@@ -30,11 +31,13 @@ export function PasswordPrompt({ title, rejectedPassword, onSubmit }: PasswordPr
         />
       }
     >
-      <EmptyState
-        illustration="key"
-        title={t('documents.viewer.passwordTitle')}
-        message={t('documents.viewer.passwordMessage')}
-      />
+      <View>
+        <EmptyState
+          illustration="key"
+          title={t('documents.viewer.passwordTitle')}
+          message={t('documents.viewer.passwordMessage')}
+        />
+      </View>
       <TextField
         autoFocus
         label={t('documents.viewer.password')}
