@@ -130,6 +130,14 @@ export function getField(key: FieldKey): FieldDefinition {
 
 export const ALL_FIELDS = (Object.keys(FIELD_SETTINGS) as FieldKey[]).map(getField);
 
+/** For a product that cannot be held jointly. */
+export const SOLE_HOLDER_FIELD: FieldDefinition = {
+  key: 'holders',
+  type: 'people',
+  isSingle: true,
+  isOwnerByDefault: true,
+};
+
 export function defineIdentifierField(format: IdentifierFormat): FieldDefinition {
   return { key: 'identifier', ...MASKED_IDENTIFIER, format };
 }

@@ -7,6 +7,7 @@ import {
   isMinor,
   isNomineeMissing,
   parseShare,
+  removeShare,
   splitEqually,
   sumShares,
 } from './nominees';
@@ -47,6 +48,14 @@ describe('shares', () => {
 
   it('keeps an equal split equal when a nominee is added', () => {
     expect(appendShare(['50', '50'])).toEqual(['33.34', '33.33', '33.33']);
+  });
+
+  it('gives the whole share to the last remaining nominee', () => {
+    expect(removeShare(['60', '40'], 0)).toEqual(['100']);
+  });
+
+  it('keeps typed shares when one of several nominees is removed', () => {
+    expect(removeShare(['50', '30', '20'], 2)).toEqual(['50', '30']);
   });
 
   it('offers the remainder to a nominee added after typed shares', () => {

@@ -11,7 +11,6 @@ import { AddDocumentRow } from '../Documents/intake/AddDocumentRow';
 import { AddTile, AddTileGrid } from './components/AddTile';
 import { GROUP_TONES } from './components/CategoryIcon';
 import { KindTabs } from './components/KindTabs';
-import { useAssetLimitGuard } from './hooks/useAssetLimitGuard';
 import { getCategoryName } from './text/categoryText';
 
 interface AddSheetProps {
@@ -25,7 +24,6 @@ export function AddSheet({ isVisible, onClose, initialKind = 'asset' }: AddSheet
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canAddAsset, assetLimit } = usePlanUsage();
-  const guardAssetLimit = useAssetLimitGuard();
   const [chosenKind, setChosenKind] = useState<ItemKind | null>(null);
   const pendingActionRef = useRef<(() => void) | null>(null);
   const kind = chosenKind ?? initialKind;
@@ -44,7 +42,9 @@ export function AddSheet({ isVisible, onClose, initialKind = 'asset' }: AddSheet
 
   function openEditor(category: ItemCategory, template?: string) {
     runAfterClose(() =>
-      guardAssetLimit(kind, () => navigation.navigate('ItemEditor', { kind, category, template })),
+      kind === 'asset' && !canAddAsset
+        ? navigation.navigate('Plan', { limit: 'assets', category, template })
+        : navigation.navigate('ItemEditor', { kind, category, template }),
     );
   }
 

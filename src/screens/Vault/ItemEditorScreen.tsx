@@ -20,14 +20,15 @@ function NewItemEditor({ draftId, params }: { draftId: string; params: NewItemPa
   const vaultId = useOwnVaultId();
   const { canAddAsset } = usePlanUsage();
   const { draftStorage, storedDraft } = useItemDraft(draftId);
+  const { category, template } = params;
   // Decided once: saving the last asset that fits must not lead to Plan.
   const [isBlocked] = useState(params.kind === 'asset' && !canAddAsset);
 
   useEffect(() => {
     if (isBlocked) {
-      navigation.dispatch(StackActions.replace('Plan', { limit: 'assets' }));
+      navigation.dispatch(StackActions.replace('Plan', { limit: 'assets', category, template }));
     }
-  }, [isBlocked, navigation]);
+  }, [isBlocked, navigation, category, template]);
 
   if (isBlocked || storedDraft === undefined) {
     return <ItemPlaceholderScreen cause="loading" />;

@@ -1,4 +1,4 @@
-import { defineIdentifierField, defineSubtypeField } from '../fields';
+import { defineIdentifierField, defineSubtypeField, SOLE_HOLDER_FIELD } from '../fields';
 import type { CategorySettings, NominationRule } from './categoryTypes';
 
 export const VALUED_ASSET = {
@@ -87,11 +87,12 @@ export const ASSET_CATEGORIES = {
       'identifier',
       'sum_assured_inr',
       'life_assured',
+      SOLE_HOLDER_FIELD,
       'premium_inr',
       'premium_frequency',
       'renewal_date',
     ],
-    moreFields: ['holders', 'maturity_date', 'assigned_to', 'value_inr'],
+    moreFields: ['maturity_date', 'assigned_to', 'value_inr'],
   },
   insurance_health: {
     kind: 'asset',
@@ -102,8 +103,15 @@ export const ASSET_CATEGORIES = {
     headlineKey: 'sum_assured_inr',
     totalKeys: {},
     nomination: OPTIONAL_NOMINATION,
-    mainFields: ['identifier', 'sum_assured_inr', 'insured_members', 'premium_inr', 'renewal_date'],
-    moreFields: ['holders', 'premium_frequency', 'member_ids', 'claims_administrator', 'helpline'],
+    mainFields: [
+      'identifier',
+      'sum_assured_inr',
+      SOLE_HOLDER_FIELD,
+      'insured_members',
+      'premium_inr',
+      'renewal_date',
+    ],
+    moreFields: ['premium_frequency', 'member_ids', 'claims_administrator', 'helpline'],
   },
   insurance_vehicle: {
     kind: 'asset',
@@ -118,11 +126,12 @@ export const ASSET_CATEGORIES = {
       'identifier',
       'vehicle_model',
       'registration_number',
+      SOLE_HOLDER_FIELD,
       'insured_value_inr',
       'premium_inr',
       'renewal_date',
     ],
-    moreFields: ['holders', 'third_party_expiry_date', 'sum_assured_inr', 'lender'],
+    moreFields: ['third_party_expiry_date', 'sum_assured_inr', 'lender'],
   },
   property: {
     ...VALUED_ASSET,
@@ -154,7 +163,7 @@ export const ASSET_CATEGORIES = {
     icon: 'sprout-outline',
     institutionTypes: ['bank', 'post_office'],
     nomination: SMALL_SAVINGS_NOMINATION,
-    mainFields: ['identifier', 'value_inr', 'maturity_date', 'holders'],
+    mainFields: ['identifier', 'value_inr', 'maturity_date', SOLE_HOLDER_FIELD],
     moreFields: ['opening_date'],
   },
   epf: {
@@ -164,7 +173,7 @@ export const ASSET_CATEGORIES = {
     icon: 'briefcase-outline',
     institutionTypes: ['government'],
     nomination: UNCAPPED_NOMINATION,
-    mainFields: [defineIdentifierField('uan'), 'value_inr', 'employers', 'holders'],
+    mainFields: [defineIdentifierField('uan'), 'value_inr', 'employers', SOLE_HOLDER_FIELD],
     moreFields: ['member_ids', 'fund_manager', 'e_nomination'],
   },
   nps: {
@@ -178,7 +187,7 @@ export const ASSET_CATEGORIES = {
       defineSubtypeField(['tier_one', 'tier_two']),
       defineIdentifierField('pran'),
       'value_inr',
-      'holders',
+      SOLE_HOLDER_FIELD,
     ],
     moreFields: ['record_keeper', 'nps_sector'],
   },

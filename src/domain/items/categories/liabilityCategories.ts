@@ -1,4 +1,4 @@
-import { defineIdentifierField, defineSubtypeField } from '../fields';
+import { defineIdentifierField, defineSubtypeField, SOLE_HOLDER_FIELD } from '../fields';
 import type { CategorySettings } from './categoryTypes';
 
 const LIABILITY = {
@@ -49,7 +49,7 @@ export const LIABILITY_CATEGORIES = {
       defineIdentifierField('card_last_digits'),
       'outstanding_inr',
       'due_day',
-      'holders',
+      SOLE_HOLDER_FIELD,
     ],
     moreFields: ['emi_inr', 'auto_debits', 'add_on_cards', 'bundled_insurance', 'helpline'],
   },

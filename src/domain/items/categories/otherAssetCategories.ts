@@ -1,3 +1,4 @@
+import { SOLE_HOLDER_FIELD } from '../fields';
 import { OPTIONAL_NOMINATION, SMALL_SAVINGS_NOMINATION, VALUED_ASSET } from './assetCategories';
 import type { CategorySettings } from './categoryTypes';
 
@@ -47,7 +48,7 @@ export const OTHER_ASSET_CATEGORIES = {
     ...WITHOUT_VALUE,
     icon: 'script-text-outline',
     nomination: null,
-    mainFields: ['opening_date', 'executor', 'holders'],
+    mainFields: [SOLE_HOLDER_FIELD, 'opening_date', 'executor'],
     moreFields: ['identifier', 'registrar_office'],
   },
   other_asset: {

@@ -23,7 +23,9 @@ function NomineeSection({ item, context: { t, language, today } }: ItemBodyProps
   return (
     <Section
       title={t('categories.fields.nominees')}
-      detail={is_successive_nomination ? t('vault.nominees.successive') : null}
+      detail={
+        is_successive_nomination && nominees.length > 1 ? t('vault.nominees.successive') : null
+      }
     >
       <CardGroup>
         {nominees.map((nominee, index) => (
@@ -42,28 +44,35 @@ function NomineeSection({ item, context: { t, language, today } }: ItemBodyProps
 
 /** Everything that an item records, read-only. It needs no vault, so a backup can use it too. */
 export function ItemBody({ item, context }: ItemBodyProps) {
-  const { headlineKey } = getCategoryDefinition(item);
+  const { headlineKey, mainFields } = getCategoryDefinition(item);
   const values = listFieldValues(item, context);
   const deadlines = listUrgentDeadlines(item, context.today);
   const headline = values.find(({ key }) => key === headlineKey);
   const isHeadlineDated = VALUATION_KEYS.some(key => key === headline?.key);
   const valuationDate = values.find(({ key }) => isHeadlineDated && key === 'valuation_date');
+  const rowValues = values.filter(value => value !== headline && value !== valuationDate);
+  const moreValues = rowValues.filter(({ field }) => !mainFields.includes(field));
+
+  const renderRow = (value: (typeof values)[number]) => (
+    <FieldValueRow
+      key={value.key}
+      value={value}
+      deadline={deadlines.find(({ key }) => key === value.key)}
+    />
+  );
 
   return (
     <>
       <ItemHeaderCard item={item} headline={headline} valuationDate={valuationDate} />
       <CardGroup>
-        {values
-          .filter(value => value !== headline && value !== valuationDate)
-          .map(value => (
-            <FieldValueRow
-              key={value.key}
-              value={value}
-              deadline={deadlines.find(({ key }) => key === value.key)}
-            />
-          ))}
+        {rowValues.filter(({ field }) => mainFields.includes(field)).map(renderRow)}
       </CardGroup>
       <NomineeSection item={item} context={context} />
+      {moreValues.length > 0 && (
+        <Section title={context.t('vault.editor.moreDetails')}>
+          <CardGroup>{moreValues.map(renderRow)}</CardGroup>
+        </Section>
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AmountText, Card, Tag, TagRow, Text } from '../../../components';
+import { getCategoryDefinition } from '../../../domain/items/categories';
 import type { ItemContent } from '../../../domain/vaultContent';
 import { spacing } from '../../../theme';
 import type { DisplayField } from '../text/displayFields';
@@ -15,6 +16,14 @@ interface ItemHeaderCardProps {
 
 export function ItemHeaderCard({ item, headline, valuationDate }: ItemHeaderCardProps) {
   const { t } = useTranslation();
+  const { id, institutionTypes } = getCategoryDefinition(item);
+  const { institution } = item.payload;
+  // A bank's name explains itself. A person or a cupboard needs the label.
+  const institutionText =
+    institutionTypes.length > 0
+      ? institution
+      : `${t(`categories.types.${id}.institution`)}: ${institution}`;
+
   return (
     <Card>
       <View style={styles.titleRow}>
@@ -24,7 +33,7 @@ export function ItemHeaderCard({ item, headline, valuationDate }: ItemHeaderCard
             {item.payload.title}
           </Text>
           <Text color="onSurfaceVariant" selectable>
-            {item.payload.institution}
+            {institutionText}
           </Text>
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCategoryDefinition } from '../../../domain/items/categories';
@@ -12,8 +12,9 @@ import { groupByCategory, type ItemGroup, sortByTitle } from './listEntries';
 export function useItemGroups(vaultId: string, kind: ItemKind, query: string | null): ItemGroup[] {
   const { t } = useTranslation();
   const vault = useVaultItems(vaultId);
-  const deferredQuery = useDeferredValue(query);
-  const isSearching = deferredQuery !== null;
+  // `query` must not be deferred: FlashList mutates its state while it renders, and crashes when
+  // React interrupts a render that has fewer rows.
+  const isSearching = query !== null;
 
   const items = useMemo(() => sortByTitle(vault?.items ?? []), [vault?.items]);
   const searchIndex = useMemo(
@@ -27,10 +28,10 @@ export function useItemGroups(vaultId: string, kind: ItemKind, query: string | n
   return useMemo(
     () =>
       groupByCategory(
-        deferredQuery === null
+        query === null
           ? [...items, ...(vault?.unreadableItems ?? [])].filter(item => item.kind === kind)
-          : searchItems(searchIndex, deferredQuery),
+          : searchItems(searchIndex, query),
       ),
-    [items, vault?.unreadableItems, kind, searchIndex, deferredQuery],
+    [items, vault?.unreadableItems, kind, searchIndex, query],
   );
 }

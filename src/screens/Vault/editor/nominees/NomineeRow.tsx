@@ -21,10 +21,15 @@ export function NomineeRow({ index, isSuccessive, isShareInvalid, ...actions }: 
   const { control, getValues } = useFormContext<ItemFormValues>();
   const path = `nominees.${index}` as const;
   const [name, relation] = useWatch({ control, name: [`${path}.name`, `${path}.relation`] });
-  const errors = useFormState({ control, name: path }).errors.nominees?.[index];
-  const [isExpanded, setIsExpanded] = useState(() => getValues(`${path}.relation`) === '');
-  if ((errors?.name ?? errors?.date_of_birth) && !isExpanded) {
-    setIsExpanded(true);
+  const { errors, submitCount } = useFormState({ control });
+  const rowErrors = errors.nominees?.[index];
+  // Pressing Save collapses a valid row, which brings the shares and their error into view together.
+  const [expandedAtSubmitCount, setExpandedAtSubmitCount] = useState(() =>
+    getValues(`${path}.relation`) === '' ? submitCount : null,
+  );
+  const isExpanded = expandedAtSubmitCount === submitCount;
+  if ((rowErrors?.name ?? rowErrors?.date_of_birth) && !isExpanded) {
+    setExpandedAtSubmitCount(submitCount);
   }
   const numberedLabel = t('vault.nominees.numbered', { number: index + 1 });
   const displayName = name?.trim() || numberedLabel;
@@ -35,7 +40,7 @@ export function NomineeRow({ index, isSuccessive, isShareInvalid, ...actions }: 
         <Touchable
           aria-label={joinParts([t('vault.nominees.editDetails', { name: displayName }), relation])}
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setExpandedAtSubmitCount(isExpanded ? null : submitCount)}
           style={styles.toggle}
         >
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />

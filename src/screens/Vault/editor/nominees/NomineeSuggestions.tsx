@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '../../../../components';
+import { Button } from '../../../../components';
 import type { Nominee } from '../../../../domain/items/itemPayload';
 import { listNomineeSuggestions } from '../../../../domain/items/people';
 import { foldText } from '../../../../domain/text';
 import { useVaultItems } from '../../../../store/vaultStore';
+import { spacing } from '../../../../theme';
 import { useOwnerName } from '../../hooks/useOwnerName';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -25,18 +27,32 @@ export function NomineeSuggestions({ vaultId, excludedNames, onAdd }: NomineeSug
   const excludedKeys = excludedNames.map(foldText);
 
   return (
-    <ChipRow isWrapped>
+    <View style={styles.row}>
       {people
         .filter(({ name }) => !excludedKeys.includes(foldText(name)))
         .slice(0, MAX_SUGGESTION_COUNT)
         .map(person => (
-          <Chip key={person.name} icon="plus" label={person.name} onPress={() => onAdd(person)} />
+          <Button
+            variant="tonal"
+            isCompact
+            key={person.name}
+            icon="plus"
+            label={person.name}
+            accessibilityLabel={t('vault.nominees.addNamed', { name: person.name })}
+            onPress={() => onAdd(person)}
+          />
         ))}
-      <Chip
+      <Button
+        variant="text"
+        isCompact
         icon="account-plus-outline"
         label={t('vault.nominees.add')}
         onPress={() => onAdd(null)}
       />
-    </ChipRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

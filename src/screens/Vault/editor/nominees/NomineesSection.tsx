@@ -1,6 +1,5 @@
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CardGroup, FieldError, Notice, Section, SwitchRow, Text } from '../../../../components';
 import type { NominationRule } from '../../../../domain/items/categories/categoryTypes';
@@ -84,17 +83,19 @@ export function NomineesSection({ rule, vaultId }: { rule: NominationRule; vault
               onMoveUp={isSuccessive && index > 0 ? () => move(index, index - 1) : undefined}
             />
           ))}
-          {rule.mode === 'choice' && fields.length > 1 && (
-            <SwitchRow
-              title={t('vault.nominees.successive')}
-              subtitle={t('vault.nominees.successiveHint')}
-              value={isSuccessive}
-              onChange={value => setValue('is_successive_nomination', value, { shouldDirty: true })}
-            />
-          )}
         </CardGroup>
       )}
       <FieldError message={errorCode && t(`vault.errors.${errorCode}`, { total })} />
+      {rule.mode === 'choice' && fields.length > 1 && (
+        <CardGroup>
+          <SwitchRow
+            title={t('vault.nominees.successive')}
+            subtitle={t('vault.nominees.successiveHint')}
+            value={isSuccessive}
+            onChange={value => setValue('is_successive_nomination', value, { shouldDirty: true })}
+          />
+        </CardGroup>
+      )}
       {rule.maxCount !== null && fields.length > rule.maxCount && (
         <Notice
           tone="warning"
@@ -102,13 +103,11 @@ export function NomineesSection({ rule, vaultId }: { rule: NominationRule; vault
         />
       )}
       {fields.length < MAX_NOMINEES_PER_ITEM ? (
-        <View role="group" aria-label={t('vault.nominees.add')}>
-          <NomineeSuggestions
-            vaultId={vaultId}
-            excludedNames={nominees.map(nominee => nominee.name)}
-            onAdd={addNominee}
-          />
-        </View>
+        <NomineeSuggestions
+          vaultId={vaultId}
+          excludedNames={nominees.map(nominee => nominee.name)}
+          onAdd={addNominee}
+        />
       ) : (
         <Notice message={t('vault.nominees.limitReached', { maxCount: MAX_NOMINEES_PER_ITEM })} />
       )}
