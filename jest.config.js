@@ -4,7 +4,7 @@ const nodeProject = {
   testEnvironment: 'node',
   modulePathIgnorePatterns: IGNORED_DIRECTORIES,
   transform: { '\\.(tsx?|m?js)$': '<rootDir>/testing/jest/esbuildTransformer.js' },
-  transformIgnorePatterns: ['/node_modules/(?!@scure|@noble)'],
+  transformIgnorePatterns: ['/node_modules/(?!@scure|@noble|@exodus)'],
 };
 
 const nativeProject = {
@@ -18,7 +18,7 @@ const nativeProject = {
     '\\.(png|jpg|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!react-native|@react-native|@react-navigation|@shopify/flash-list|@scure|@noble)',
+    '/node_modules/(?!react-native|@react-native|@react-navigation|@shopify/flash-list|@scure|@noble|@exodus)',
   ],
 };
 

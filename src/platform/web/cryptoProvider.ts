@@ -1,4 +1,4 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { argon2id } from 'hash-wasm';
 
 import type { Argon2Parameters, Bytes, CryptoProvider } from '../types';
@@ -26,8 +26,8 @@ export function createWebCryptoProvider(): CryptoProvider {
     getRandomBytes: length => crypto.getRandomValues(new Uint8Array(length)),
     createUuid: () => crypto.randomUUID(),
     deriveArgon2id,
-    encodeBase64: fromByteArray,
-    decodeBase64: text => toByteArray(text) as Bytes,
+    encodeBase64: bytes => toBase64(bytes),
+    decodeBase64: text => fromBase64(text),
     encodeUtf8: text => encoder.encode(text),
     decodeUtf8: bytes => decoder.decode(bytes),
   };
