@@ -44,7 +44,8 @@ export type RootStackParamList = {
   RecoverySheet: undefined;
 
   // Plan
-  Plan: { limit?: 'assets' | 'shares' } | undefined;
+  /** `category` and `template` name the new asset whose editor opens once the plan has room. */
+  Plan: { limit?: 'assets' | 'shares'; category?: ItemCategory; template?: string } | undefined;
 
   // Backup
   Backup: undefined;

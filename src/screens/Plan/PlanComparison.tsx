@@ -85,6 +85,6 @@ const createStyles = ({ colors }: AppTheme) =>
       paddingLeft: spacing.lg,
       paddingVertical: spacing.sm,
     },
-    cell: { flex: 2.6, alignItems: 'center', justifyContent: 'center' },
+    cell: { flex: 3, alignItems: 'center', justifyContent: 'center' },
     premiumCell: { backgroundColor: colors.primaryContainer },
   });

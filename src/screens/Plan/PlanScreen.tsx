@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { CardGroup, ListRow, Notice, Screen, Section } from '../../components';
-import { showToast, SkeletonList } from '../../components';
+import {
+  CardGroup,
+  ListRow,
+  Notice,
+  Screen,
+  Section,
+  showToast,
+  SkeletonList,
+} from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { type BillingAction, useBillingOptions } from '../../store/billingStore';
 import { usePlanUsage } from '../../store/syncStore';
@@ -32,13 +39,15 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>) {
   const { t } = useTranslation();
   const summary = usePlanSummary();
   const options = useBillingOptions();
-  const limit = route.params?.limit;
+  const { limit, category, template } = route.params ?? {};
   const isSubscribed = summary?.period.name === 'subscription';
   const hasActions = !isSubscribed || Boolean(options.offer);
 
   function handleComplete(action: BillingAction) {
     showToast(t(`plan.success.${action}`));
-    if (limit !== undefined) {
+    if (category !== undefined) {
+      navigation.replace('ItemEditor', { kind: 'asset', category, template });
+    } else if (limit !== undefined && navigation.canGoBack()) {
       navigation.goBack();
     }
   }
@@ -59,7 +68,7 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>) {
         ) : undefined
       }
     >
-      {limit !== undefined && <LimitNotice limit={limit} />}
+      {(limit === 'assets' || limit === 'shares') && <LimitNotice limit={limit} />}
       <PlanHero summary={summary} />
       <UsageMeters />
       <PlanComparison />
