@@ -33,7 +33,7 @@ function restrictImports(files, patterns) {
     files,
     ignores: ['**/*.test.{ts,tsx}'],
     rules: {
-      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DEV_CODE, ...patterns] }],
+      'no-restricted-imports': ['error', { patterns: [DEV_CODE, ...patterns] }],
     },
   };
 }
