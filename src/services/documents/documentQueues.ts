@@ -3,7 +3,6 @@ import * as z from 'zod';
 import { documentPatchSchema } from '../../domain/documents/documentPatch';
 import { documentPayloadSchema } from '../../domain/documents/documentPayload';
 import { ERROR_CODES } from '../../domain/errors';
-import type { DocumentPayload } from '../../domain/vaultContent';
 import { openPersistentQueue, type PersistentQueue } from '../session/persistentQueue';
 import type { EncryptedStorage } from '../session/sessionContext';
 
@@ -18,7 +17,7 @@ const queuedUploadSchema = z.object({
   mime: z.enum(['application/pdf', 'image/jpeg']),
   size_bytes: z.int(),
   item_ids: z.array(z.string()),
-  payload: documentPayloadSchema as z.ZodType<DocumentPayload>,
+  payload: documentPayloadSchema,
   created_at: z.number(),
   error_code: errorCodeSchema,
 });
