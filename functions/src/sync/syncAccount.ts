@@ -2,11 +2,13 @@ import { AppError } from '../../../src/domain/errors';
 import { syncAccountOperation } from '../../../src/domain/operations/syncOperations';
 import { getCollections } from '../database';
 import { defineHandler } from '../defineHandler';
+import { updateShareNames } from '../sharing/shareNames';
 import { readAccountShares } from '../sharing/shareQueries';
 
-export const syncAccount = defineHandler(syncAccountOperation, ({ firestore, caller, getTime }) => {
+export const syncAccount = defineHandler(syncAccountOperation, async context => {
+  const { firestore, caller, getTime } = context;
   const { entitlements, vaults, privateStates } = getCollections(firestore);
-  return firestore.runTransaction(
+  const reply = await firestore.runTransaction(
     async transaction => {
       const [entitlementSnapshot, vaultSnapshot, privateStateSnapshot, shares] = await Promise.all([
         transaction.get(entitlements.doc(caller.id)),
@@ -32,4 +34,6 @@ export const syncAccount = defineHandler(syncAccountOperation, ({ firestore, cal
     },
     { readOnly: true },
   );
+  await updateShareNames(firestore, reply.account);
+  return reply;
 });

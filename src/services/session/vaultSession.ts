@@ -1,6 +1,10 @@
 import type { ServiceDependencies } from '../../appDependencies';
 import { createDocumentService } from '../documents/documentService';
 import type { DocumentService } from '../documents/documentTypes';
+import {
+  createNotificationService,
+  type NotificationService,
+} from '../notifications/notificationService';
 import { connectRatingPrompt } from '../rating/connectRatingPrompt';
 import type { RatingPromptService } from '../rating/ratingPromptService';
 import { createSharingService } from '../sharing/sharingService';
@@ -25,6 +29,7 @@ export interface VaultSession {
   vault: VaultService;
   sharing: SharingService;
   documents: DocumentService;
+  notifications: NotificationService;
   ratingPrompt: RatingPromptService;
   /** Ends timers, listeners and storage writes. */
   close(): void;
@@ -37,12 +42,13 @@ async function startServices(context: SessionContext): Promise<Omit<VaultSession
   ]);
   const { requestSync } = sync;
   const privateState = await createPrivateStateService(context, requestSync);
-  const [vault, sharing, documents] = await Promise.all([
+  const [vault, sharing, documents, notifications] = await Promise.all([
     createVaultService(context, { sync, replica }),
     createSharingService(context, { sync, replica, privateState }),
     createDocumentService(context, { replica, requestSync }),
+    createNotificationService(context, sync),
   ]);
-  const services = { sync, replica, privateState, vault, sharing, documents };
+  const services = { sync, replica, privateState, vault, sharing, documents, notifications };
   sync.startSyncing(() => runSyncPass(context, services));
   return { context, ...services, ratingPrompt: connectRatingPrompt(context, services) };
 }

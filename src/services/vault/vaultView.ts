@@ -61,7 +61,6 @@ function applyMutation(
  */
 export function createVaultViewBuilder(userId: string) {
   const convertedItems = new WeakMap<ReplicaItem, VaultItem>();
-  const mutatedItems = new WeakMap<QueuedMutation, VaultItem>();
 
   function getServerItem(replicaItem: ReplicaItem): VaultItem {
     const item = convertedItems.get(replicaItem) ?? convertReplicaItem(replicaItem);
@@ -77,14 +76,15 @@ export function createVaultViewBuilder(userId: string) {
     const itemsById = new Map<string, VaultItem>();
     replica?.items.forEach((item, itemId) => itemsById.set(itemId, getServerItem(item)));
     for (const mutation of mutations) {
-      const mutatedItem = applyMutation(itemsById.get(mutation.item_id), mutation, userId);
-      if (mutatedItem !== undefined) {
-        const item = reuseIfEqual(mutatedItems.get(mutation), mutatedItem);
-        mutatedItems.set(mutation, item);
+      const item = applyMutation(itemsById.get(mutation.item_id), mutation, userId);
+      if (item !== undefined) {
         itemsById.set(item.id, item);
       }
     }
-    const allItems = [...itemsById.values()];
+    const previousItems = new Map(previous?.items.map(item => [item.id, item]));
+    const allItems = [...itemsById.values()].map(item =>
+      reuseIfEqual(previousItems.get(item.id), item),
+    );
     const items = allItems.filter(item => item.deleted_at === null);
     const deletedItems = allItems.filter(item => item.deleted_at !== null);
     const unreadableItems = [...(replica?.unreadableItems.values() ?? [])].filter(
