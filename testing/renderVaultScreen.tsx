@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { type ReactElement, useEffect } from 'react';
 import { Text } from 'react-native';
 
@@ -56,6 +56,8 @@ async function renderInSession(navigator: ReactElement, options: RenderOptions) 
   const account = { state: createAccountState({ phase: { name: 'unlocked', session } }) };
   const documentIntake = createDocumentIntakeService(session.context.dependencies, account.state);
   renderWithProviders(navigator, { session, services: { account, documentIntake } });
+  // FlashList finishes its first layout in an animation frame.
+  await act(() => jest.advanceTimersToNextTimerAsync());
   return session;
 }
 

@@ -38,15 +38,21 @@ function listSearchableTexts(payload: ItemPayload): string[] {
   ];
 }
 
-/** `getCategoryName` supplies the translated category name, so that "gold" finds all gold. */
+/**
+ * `getCategoryName` supplies the translated category name, so that "gold" finds all gold.
+ * Passing the same `foldedTexts` again skips the items that have not changed since.
+ */
 export function createSearchIndex<Item extends ItemContent>(
   items: Item[],
   getCategoryName: (item: Item) => string,
+  foldedTexts = new WeakMap<ItemPayload, string>(),
 ): SearchIndex<Item> {
-  return items.map(item => ({
-    item,
-    foldedText: foldText([getCategoryName(item), ...listSearchableTexts(item.payload)].join(' ')),
-  }));
+  return items.map(item => {
+    const foldedText =
+      foldedTexts.get(item.payload) ?? foldText(listSearchableTexts(item.payload).join(' '));
+    foldedTexts.set(item.payload, foldedText);
+    return { item, foldedText: `${foldText(getCategoryName(item))} ${foldedText}` };
+  });
 }
 
 /** The items that contain every word of `query`, in any order. */

@@ -8,6 +8,7 @@ import type { VaultItem } from '../../domain/vaultContent';
 import type { RootScreenProps } from '../../navigation/types';
 import { useVaultItem, useVaultRole } from '../../store/vaultStore';
 import { LinkedDocumentsSection } from '../Documents/links/LinkedDocumentsSection';
+import { ItemAudienceSection } from '../Sharing/ItemAudienceSection';
 import { ItemBody } from './components/ItemBody';
 import { ItemPlaceholderScreen } from './components/ItemPlaceholderScreen';
 import { OwnerMenu } from './components/OwnerMenu';
@@ -79,6 +80,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
       <ItemBody item={item} context={context} />
       <LinkedDocumentsSection vaultId={vaultId} itemId={itemId} />
       <SecuredLoansSection vaultId={vaultId} itemId={itemId} />
+      {isOwner && <ItemAudienceSection itemId={itemId} />}
       <Text variant="caption" color="onSurfaceVariant" align="center">
         {t('vault.detail.updated', { date: updateDate })}
       </Text>

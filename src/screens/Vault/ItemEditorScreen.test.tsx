@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestItem, createTestNominee } from '../../../testing/itemFactory';
 import { OWNER_ID, pressButton, renderVaultScreen } from '../../../testing/renderVaultScreen';
@@ -123,6 +123,35 @@ describe('an edit', () => {
 
     await screen.findByText('Tabs');
     expect(await context.encryptedStorage.listNames('item_draft')).toEqual([]);
+  });
+});
+
+describe('changing the kind of record', () => {
+  async function chooseCategory(name: string) {
+    await pressButton(/More details/);
+    await pressButton(/Kind of record/);
+    await userEvent.press(await screen.findByRole('radio', { name }));
+    // iOS reports that the sheet has closed. The test renderer does not.
+    const sheet = screen.UNSAFE_getByProps({ 'aria-label': 'Kind of record', transparent: true });
+    fireEvent(sheet, 'dismiss');
+  }
+
+  it('asks before the nominees are removed', async () => {
+    const items = [{ ...item, payload: { ...item.payload, nominees: [createTestNominee()] } }];
+    await renderVaultScreen(['ItemEditor', itemParams], { items });
+
+    await chooseCategory('Loan');
+
+    expect(await screen.findByText(/Sunita Sharma will be removed/)).toBeOnTheScreen();
+  });
+
+  it('opens Plan when a liability would become an asset over the limit', async () => {
+    const loan = createTestItem({ id: item.id, kind: 'liability', category: 'loan' });
+    await renderVaultScreen(['ItemEditor', itemParams], { items: [...fiveAssets, loan] });
+
+    await chooseCategory('Fixed deposit');
+
+    expect(await screen.findByText('Plan, limit: assets')).toBeOnTheScreen();
   });
 });
 

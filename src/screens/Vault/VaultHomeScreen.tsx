@@ -9,6 +9,7 @@ import type { TabParamList } from '../../navigation/types';
 import { useDependencies } from '../../store/appContext';
 import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId, usePersonName, useVaultItems } from '../../store/vaultStore';
+import { NotificationBell } from '../Notifications/NotificationBell';
 import { KindTabs } from './components/KindTabs';
 import { CategoryChips } from './home/CategoryChips';
 import { EmptyKindState } from './home/EmptyKindState';
@@ -94,6 +95,7 @@ export function VaultHomeScreen({
             label={t(isSearching ? 'vault.home.closeSearch' : 'common.search')}
             onPress={() => setQuery(isSearching ? null : '')}
           />
+          <NotificationBell />
         </>
       }
       header={

@@ -111,7 +111,7 @@ export function createEmptyContent(categoryId: CategoryId): ItemContent {
   };
 }
 
-export function hasFormValue(values: ItemFormValues, key: FieldKey): boolean {
+function hasFormValue(values: ItemFormValues, key: FieldKey): boolean {
   return Boolean(values.texts[key]?.trim() || values.people[key]?.length);
 }
 

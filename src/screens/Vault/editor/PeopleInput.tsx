@@ -18,6 +18,8 @@ import { useVaultItems } from '../../../store/vaultStore';
 import { useOwnerName } from '../hooks/useOwnerName';
 import { ChipField } from './ChipField';
 
+const COLLAPSED_PEOPLE_COUNT = 5;
+
 interface PeopleInputProps {
   field: FieldOfType<'people'>;
   label: string;
@@ -33,10 +35,16 @@ export function PeopleInput({ field, label, vaultId }: PeopleInputProps) {
   const knownPeople = useMemo(() => listKnownPeople(items ?? [], ownerName), [items, ownerName]);
   /** The selection from before the name field opened. Null while that field is closed. */
   const [earlierPeople, setEarlierPeople] = useState<Person[] | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   const getKey = (person: Person) => getPersonKey(person, ownerName);
   const selectedPeople = value.length === 0 && field.isOwnerByDefault ? [OWNER] : value;
   const isSelected = (person: Person) => selectedPeople.map(getKey).includes(getKey(person));
+  const allPeople = removeDuplicatePeople([...knownPeople, ...selectedPeople], ownerName);
+  const shownPeople = allPeople.filter(
+    (person, index) => isExpanded || index < COLLAPSED_PEOPLE_COUNT || isSelected(person),
+  );
+  const hiddenCount = allPeople.length - shownPeople.length;
 
   function selectPeople(people: Person[]) {
     const uniquePeople = removeDuplicatePeople(people, ownerName);
@@ -64,7 +72,7 @@ export function PeopleInput({ field, label, vaultId }: PeopleInputProps) {
   return (
     <>
       <ChipField label={label}>
-        {removeDuplicatePeople([...knownPeople, ...selectedPeople], ownerName).map(person => (
+        {shownPeople.map(person => (
           <Chip
             key={getKey(person)}
             label={getPersonName(person, ownerName)}
@@ -73,6 +81,13 @@ export function PeopleInput({ field, label, vaultId }: PeopleInputProps) {
             onPress={() => togglePerson(person)}
           />
         ))}
+        {hiddenCount > 0 && (
+          <Chip
+            icon="chevron-down"
+            label={t('vault.editor.morePeople', { hiddenCount })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
         <Chip
           icon="plus"
           label={t('vault.editor.someoneElse')}

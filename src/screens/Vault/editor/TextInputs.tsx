@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { TextField, type TextFieldProps } from '../../../components';
 import {
@@ -8,6 +9,9 @@ import {
 } from '../../../domain/items/identifiers';
 import { type FormInputProps, useFormInput } from './useFormInput';
 
+/** A browser's text area does not grow with its text, so a longer text gets a taller one. */
+const LONG_TEXT_LENGTH = 120;
+
 export function PlainInput({ name, nextName, ...props }: FormInputProps & TextFieldProps) {
   const input = useFormInput({ name, nextName, label: props.label });
   return <TextField {...input} {...props} />;
@@ -15,7 +19,10 @@ export function PlainInput({ name, nextName, ...props }: FormInputProps & TextFi
 
 export function MultilineInput({ hint, ...props }: FormInputProps & { hint?: string }) {
   const { label, ref, value, error, onChangeText, onBlur } = useFormInput(props);
-  return <TextField multiline {...{ label, ref, value, error, hint, onChangeText, onBlur }} />;
+  const style = value.length > LONG_TEXT_LENGTH && styles.tallInput;
+  return (
+    <TextField multiline {...{ label, ref, value, error, hint, style, onChangeText, onBlur }} />
+  );
 }
 
 export function IdentifierInput({
@@ -38,3 +45,7 @@ export function IdentifierInput({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  tallInput: { minHeight: 192 },
+});

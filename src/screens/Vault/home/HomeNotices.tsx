@@ -1,4 +1,5 @@
 import { AccountNotices } from '../../Recovery/AccountNotices';
+import { ShareNotices } from '../../Sharing/ShareNotices';
 import { SyncNotices } from '../../Sync/SyncNotices';
 
 /** Each notice renders nothing unless it has something to say. The most urgent comes first. */
@@ -6,6 +7,7 @@ export function HomeNotices() {
   return (
     <>
       <SyncNotices />
+      <ShareNotices />
       <AccountNotices />
     </>
   );

@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCategoryDefinition } from '../../../domain/items/categories';
+import type { ItemPayload } from '../../../domain/items/itemPayload';
 import { createSearchIndex, searchItems } from '../../../domain/items/search';
 import type { ItemKind } from '../../../domain/records';
 import { useVaultItems } from '../../../store/vaultStore';
@@ -17,12 +18,15 @@ export function useItemGroups(vaultId: string, kind: ItemKind, query: string | n
   const isSearching = query !== null;
 
   const items = useMemo(() => sortByTitle(vault?.items ?? []), [vault?.items]);
+  const [foldedTexts] = useState(() => new WeakMap<ItemPayload, string>());
   const searchIndex = useMemo(
     () =>
-      createSearchIndex(isSearching ? items : [], item =>
-        getCategoryName(t, getCategoryDefinition(item).id),
+      createSearchIndex(
+        isSearching ? items : [],
+        item => getCategoryName(t, getCategoryDefinition(item).id),
+        foldedTexts,
       ),
-    [items, isSearching, t],
+    [items, isSearching, t, foldedTexts],
   );
 
   return useMemo(
