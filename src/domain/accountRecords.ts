@@ -43,21 +43,24 @@ export interface AccountSnapshot {
   server_time: Timestamp;
 }
 
-export type NotificationType =
-  | 'invite'
-  | 'accepted'
-  | 'declined'
-  | 'share_changed'
-  | 'revoked'
-  | 'share_left'
-  | 'item_edited'
-  | 'item_deleted'
-  | 'account_deleted'
-  | 'account_superseded'
-  | 'access_requested'
-  | 'access_approved'
-  | 'access_declined'
-  | 'access_closed';
+export const NOTIFICATION_TYPES = [
+  'invite',
+  'accepted',
+  'declined',
+  'share_changed',
+  'revoked',
+  'share_left',
+  'item_edited',
+  'item_deleted',
+  'account_deleted',
+  'account_superseded',
+  'access_requested',
+  'access_approved',
+  'access_opened',
+  'access_declined',
+  'access_closed',
+] as const;
+export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
 /** `notifications/{id}`. Its owner can read it and can write `read`. */
 export interface NotificationRecord {

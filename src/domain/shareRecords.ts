@@ -56,8 +56,8 @@ export interface ShareRecord extends ShareTerms {
   access_requested_at: Timestamp | null;
   /** When an emergency share becomes readable. Null unless requested or approved. */
   access_opens_at: Timestamp | null;
-  /** The next e-mail that the current emergency request needs. */
-  next_access_notice: 'request' | 'reminder' | 'opening' | null;
+  /** What the current emergency request needs next. `opening_mail` follows the in-app notice. */
+  next_access_notice: 'request' | 'reminder' | 'opening' | 'opening_mail' | null;
   /** Increments with each operation on the share, so that a device can tell the newer of two copies. */
   revision: number;
   created_at: Timestamp;

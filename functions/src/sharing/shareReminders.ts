@@ -4,7 +4,7 @@ import { DAY_MS, type Timestamp } from '../../../src/domain/primitives';
 import type { ShareRecord } from '../../../src/domain/shareRecords';
 import type { ServerDependencies } from '../context';
 import { getCollections } from '../database';
-import { writeSyncSignals } from '../notifications/writeNotifications';
+import { writeNotifications, writeSyncSignals } from '../notifications/writeNotifications';
 import { logFailure } from './logFailure';
 import { sendShareMail } from './shareMails';
 
@@ -48,6 +48,39 @@ function storeNextNotice(
   });
 }
 
+/** Notifies both people once, before the mails, so that a mail failure cannot delay it. */
+function writeOpeningNotifications(
+  { firestore, getTime }: ServerDependencies,
+  { id, access_opens_at }: ShareRecord,
+): Promise<void> {
+  return firestore.runTransaction(async transaction => {
+    const reference = getCollections(firestore).shares.doc(id);
+    const share = (await transaction.get(reference)).data();
+    if (
+      share?.access_opens_at !== access_opens_at ||
+      share.grantee_id === null ||
+      share.next_access_notice === null ||
+      share.next_access_notice === 'opening_mail'
+    ) {
+      return;
+    }
+    const { vault_id, grantee_id } = share;
+    const content = { type: 'access_opened', ref_id: id, vault_id, created_at: getTime() } as const;
+    writeNotifications(firestore, transaction, [grantee_id], {
+      ...content,
+      actor_id: vault_id,
+      actor_name: share.owner_name,
+    });
+    writeNotifications(firestore, transaction, [vault_id], {
+      ...content,
+      actor_id: grantee_id,
+      actor_name: share.grantee_name ?? share.grantee_email,
+    });
+    writeSyncSignals(firestore, transaction, [vault_id, grantee_id]);
+    transaction.update(reference, { next_access_notice: 'opening_mail' });
+  });
+}
+
 /** Rejects only if both fail, so that one closed mailbox neither blocks nor repeats the other mail. */
 async function sendOpeningMails(dependencies: ServerDependencies, share: ShareRecord) {
   const deliveries = [
@@ -68,6 +101,7 @@ export async function sendAccessNotice(
   }
   const remainingMs = share.access_opens_at - dependencies.getTime();
   if (remainingMs <= 0) {
+    await writeOpeningNotifications(dependencies, share);
     await sendOpeningMails(dependencies, share);
     await storeNextNotice(dependencies.firestore, share, null);
   } else if (share.next_access_notice === 'request') {
@@ -85,6 +119,7 @@ export async function sendShareReminders(dependencies: ServerDependencies): Prom
     'request',
     'reminder',
     'opening',
+    'opening_mail',
   ]);
   for (const snapshot of (await awaitingNotice.get()).docs) {
     const share = snapshot.data();

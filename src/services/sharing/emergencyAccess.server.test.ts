@@ -163,3 +163,31 @@ describe("the owner's mail", () => {
     expect(listMailSubjects(server, owner.email, /requested/)).toHaveLength(1);
   });
 });
+
+describe('the notification at the end of the delay', () => {
+  async function countOpeningNotifications(userId: string) {
+    const types = await listNotificationTypes(server, userId);
+    return types.filter(type => type === 'access_opened').length;
+  }
+
+  it('reaches both people once', async () => {
+    const { owner, grantee } = await createRequest();
+    server.clock.advanceTime(DELAY_MS);
+
+    await sendShareReminders(server.dependencies);
+    await sendShareReminders(server.dependencies);
+
+    expect(await countOpeningNotifications(owner.userId)).toBe(1);
+    expect(await countOpeningNotifications(grantee.userId)).toBe(1);
+  });
+
+  it('does not wait for the mail server', async () => {
+    const { grantee } = await createRequest();
+    server.clock.advanceTime(DELAY_MS);
+    server.mailFaults.failNextCalls(2);
+
+    await sendShareReminders(server.dependencies);
+
+    expect(await countOpeningNotifications(grantee.userId)).toBe(1);
+  });
+});
