@@ -1,6 +1,7 @@
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { DocumentDetailScreen } from '../screens/Documents/DocumentDetailScreen';
 import { DocumentViewerScreen } from '../screens/Documents/DocumentViewerScreen';
+import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { RecoveryCheckScreen } from '../screens/Recovery/RecoveryCheckScreen';
 import { RecoveryPhraseScreen } from '../screens/Recovery/RecoveryPhraseScreen';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
@@ -8,6 +9,9 @@ import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { ChangePinScreen } from '../screens/Settings/ChangePinScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
 import { PrivacyScreen } from '../screens/Settings/PrivacyScreen';
+import { SharedVaultScreen } from '../screens/Sharing/SharedVaultScreen';
+import { ShareDetailScreen } from '../screens/Sharing/ShareDetailScreen';
+import { ShareEditorScreen } from '../screens/Sharing/ShareEditorScreen';
 import { FailedMutationsScreen } from '../screens/Sync/FailedMutationsScreen';
 import { ItemHistoryScreen } from '../screens/Sync/ItemHistoryScreen';
 import { DeletedRecordsScreen } from '../screens/Vault/DeletedRecordsScreen';
@@ -34,6 +38,10 @@ export function RootNavigator() {
       <Stack.Screen name="DeletedRecords" component={DeletedRecordsScreen} />
       <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
       <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+      <Stack.Screen name="ShareEditor" component={ShareEditorScreen} />
+      <Stack.Screen name="ShareDetail" component={ShareDetailScreen} />
+      <Stack.Screen name="SharedVault" component={SharedVaultScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

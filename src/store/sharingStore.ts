@@ -32,3 +32,10 @@ export function useItemAudience(itemId: string): AudienceMember[] {
     [outgoingShares, itemId, item],
   );
 }
+
+/** How many invitations await this account's reply. */
+export function useInvitationCount(): number {
+  return useSharingStore(
+    state => state.incomingShares.filter(share => share.status === 'pending').length,
+  );
+}

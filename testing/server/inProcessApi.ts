@@ -13,7 +13,7 @@ export interface InProcessApiOptions {
   userId?: string;
   /** Requests fail and listeners are silent while it reports offline. */
   connectivity?: Connectivity;
-  /** Off by default, so that a device syncs only when it or its test asks. */
+  /** Also notifications. Off by default, so that a device changes only when it or its test asks. */
   deliversSyncSignals?: boolean;
 }
 
@@ -93,13 +93,17 @@ export function createInProcessApi(
       return trackListener(syncSignals.doc(id).onSnapshot(() => isOnline() && listener()));
     },
 
-    subscribeToNotifications: (id, listener) =>
-      trackListener(
+    subscribeToNotifications(id, listener) {
+      if (!deliversSyncSignals) {
+        return () => undefined;
+      }
+      return trackListener(
         notifications
           .where('user_id', '==', id)
           .orderBy('created_at', 'desc')
           .limit(MAX_NOTIFICATION_COUNT)
           .onSnapshot(({ docs }) => isOnline() && listener(docs.map(doc => doc.data()))),
-      ),
+      );
+    },
   };
 }

@@ -9,7 +9,7 @@ import { useBadgeLabel } from '../basic/useBadgeLabel';
 /** The part of the track that is divided equally. The rest lets a longer label take more room. */
 const EQUAL_WIDTH_PERCENT = 84;
 
-interface SegmentedControlProps<Value extends string> {
+interface SegmentedControlProps<Value extends string | number> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string; badgeCount?: number }[];
@@ -17,7 +17,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,

@@ -6,6 +6,8 @@ import documents from './documents.json';
 import errors from './errors.json';
 import plan from './plan.json';
 import navigation from './navigation.json';
+import notifications from './notifications.json';
+import sharing from './sharing.json';
 import settings from './settings.json';
 import platform from './platform.json';
 import vault from './vault.json';
@@ -18,7 +20,9 @@ export const en = {
   errors,
   plan,
   navigation,
+  notifications,
   settings,
+  sharing,
   sync,
   platform,
   vault,

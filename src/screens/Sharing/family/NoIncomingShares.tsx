@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardGroup, DetailRow, EmptyState, IconButton, showToast } from '../../../components';
+import { useDependencies } from '../../../store/appContext';
+import { useProfile } from '../../../store/profileStore';
+import { spacing } from '../../../theme';
+
+/** Shows the signed-in address, since an invitation to any other never arrives. */
+export function NoIncomingShares() {
+  const { t } = useTranslation();
+  const { clipboard } = useDependencies();
+  const { email } = useProfile();
+
+  function copyAddress() {
+    clipboard.copyText(email).then(
+      () => showToast(t('sharing.family.addressCopied')),
+      () => showToast(t('errors.unknown'), { tone: 'error' }),
+    );
+  }
+
+  return (
+    <EmptyState
+      illustration="mail"
+      title={t('sharing.family.emptyIncomingTitle')}
+      message={t('sharing.family.emptyIncomingMessage')}
+    >
+      <View style={styles.address}>
+        <CardGroup>
+          <DetailRow
+            label={t('sharing.family.yourAddress')}
+            value={email}
+            trailing={
+              <IconButton
+                variant="plain"
+                icon="content-copy"
+                label={t('sharing.family.copyAddress')}
+                onPress={copyAddress}
+              />
+            }
+          />
+        </CardGroup>
+      </View>
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: { alignSelf: 'stretch', marginTop: spacing.md },
+});
