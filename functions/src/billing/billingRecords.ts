@@ -1,5 +1,3 @@
-import { createHmac } from 'node:crypto';
-
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { AppError } from '../../../src/domain/errors';
@@ -9,6 +7,7 @@ import {
   type PlanEntitlement,
 } from '../../../src/domain/plans';
 import type { Timestamp } from '../../../src/domain/primitives';
+import { computeKeyedHash } from '../account/hashes';
 import type { CallerContext } from '../context';
 import { getCollections } from '../database';
 
@@ -19,9 +18,7 @@ export interface BillingRecords {
 
 /** The marker outlives the account. Its id is a keyed hash, so it does not reveal the address. */
 export function getTrialMarkerReference(context: CallerContext) {
-  const markerId = createHmac('sha256', context.getSigningSecret())
-    .update(`trial:${context.caller.email}`)
-    .digest('hex');
+  const markerId = computeKeyedHash(context, 'trial_marker', context.caller.email);
   return getCollections(context.firestore).trialMarkers.doc(markerId);
 }
 
