@@ -3,7 +3,6 @@ import type { Persistence } from 'firebase/auth';
 import { version } from '../package.json';
 import { createFirebaseApi } from '../src/api/firebaseApi';
 import type { AppDependencies } from '../src/appDependencies';
-import { createBillingService } from '../src/services/billing/createBillingService';
 import { devStoreClient } from './billing/fakeStoreClient';
 import type { LocalEnvironment } from './localEnvironment';
 import { fakeReviewPrompt } from './rating/FakeReviewPrompt';
@@ -12,7 +11,7 @@ import { fakeReviewPrompt } from './rating/FakeReviewPrompt';
 export function createDevServices(
   environment: LocalEnvironment,
   persistence: Persistence,
-): Pick<AppDependencies, 'config' | 'api' | 'billing' | 'reviewPrompt'> {
+): Pick<AppDependencies, 'config' | 'api' | 'storeClient' | 'reviewPrompt'> {
   const api = createFirebaseApi({
     config: environment.firebaseConfig,
     persistence,
@@ -26,7 +25,7 @@ export function createDevServices(
       webAppUrl: environment.webUrl,
     },
     api,
-    billing: createBillingService(api, devStoreClient),
+    storeClient: devStoreClient,
     reviewPrompt: fakeReviewPrompt,
   };
 }

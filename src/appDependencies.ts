@@ -15,7 +15,7 @@ import type {
   ReviewPrompt,
   ScreenPrivacy,
 } from './platform/types';
-import type { BillingService } from './services/billing/billingService';
+import type { StoreClient } from './services/billing/billingService';
 
 export interface AppConfig {
   appVersion: string;
@@ -29,7 +29,8 @@ export interface AppConfig {
 export interface ServiceDependencies {
   config: AppConfig;
   api: ServerApi;
-  billing: BillingService;
+  /** Null in a build with no store, where only the trial is available. */
+  storeClient: StoreClient | null;
   crypto: CryptoProvider;
   storage: KeyValueStorage;
   /** Null in a browser, where the server holds the device secret. */

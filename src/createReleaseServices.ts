@@ -4,7 +4,6 @@ import { version } from '../package.json';
 import { createFirebaseApi } from './api/firebaseApi';
 import { parseFirebaseConfig } from './api/firebaseConfig';
 import type { AppDependencies } from './appDependencies';
-import { createBillingService } from './services/billing/createBillingService';
 
 /** The settings of `.env.example`. */
 export interface ReleaseSettings {
@@ -20,7 +19,7 @@ export interface ReleaseSettings {
 export function createReleaseServices(
   settings: ReleaseSettings,
   persistence: Persistence,
-): Pick<AppDependencies, 'config' | 'api' | 'billing'> {
+): Pick<AppDependencies, 'config' | 'api' | 'storeClient'> {
   const api = createFirebaseApi({ config: parseFirebaseConfig(settings), persistence });
   return {
     config: {
@@ -30,6 +29,6 @@ export function createReleaseServices(
       webAppUrl: settings.WEB_APP_URL?.trim() || null,
     },
     api,
-    billing: createBillingService(api, null),
+    storeClient: null,
   };
 }

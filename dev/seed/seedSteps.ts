@@ -9,8 +9,8 @@ export interface SampleFamily {
   itemIds: Record<SampleItemName, string>;
 }
 
-async function subscribeToPremium({ dependencies, session }: SignedInDevice): Promise<void> {
-  await dependencies.billing.subscribe();
+async function subscribeToPremium({ session }: SignedInDevice): Promise<void> {
+  await session.billing.subscribe();
   await session.sync.syncNow();
 }
 

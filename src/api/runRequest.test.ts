@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
 
 import { REQUEST_TIMEOUT_MS } from '../domain/limits';
@@ -19,6 +20,14 @@ test('reports a code from a newer server as unknown', async () => {
   const reply = runRequest(rejectWithDetails({ code: 'future_code', details: {} }));
 
   await expect(reply).rejects.toMatchObject({ code: 'unknown' });
+});
+
+test('does not report a disabled sign-in record as a deletion, which would erase the device', async () => {
+  const reply = runRequest(() =>
+    Promise.reject(new FirebaseError('auth/user-disabled', 'Disabled')),
+  );
+
+  await expect(reply).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
 test('rejects with timeout when no reply comes', async () => {

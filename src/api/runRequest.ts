@@ -13,7 +13,8 @@ const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   'auth/timeout': 'timeout',
   'auth/too-many-requests': 'rate_limited',
   'auth/invalid-custom-token': 'unauthenticated',
-  'auth/user-disabled': 'account_deleted',
+  // Not `account_deleted`, which erases the device: an operator can enable the user again.
+  'auth/user-disabled': 'unauthenticated',
   // Firestore's codes have no prefix.
   unavailable: 'network_unavailable',
   unauthenticated: 'unauthenticated',

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { BillingStatus } from '../domain/plans';
 import type { SubscriptionOffer } from '../services/billing/billingService';
-import { useDependencies, useVaultSession } from './appContext';
+import { useVaultSession } from './appContext';
 import { useSyncStore } from './syncStore';
 
 export type BillingAction = 'startTrial' | 'subscribe' | 'restore';
@@ -18,7 +18,7 @@ export interface BillingOptions {
 
 /** What the account can start or buy. It reloads when the plan changes or the connection returns. */
 export function useBillingOptions(): BillingOptions {
-  const { billing } = useDependencies();
+  const { billing } = useVaultSession();
   const isOffline = useSyncStore(state => state.isOffline);
   const expiresAt = useSyncStore(state => state.account?.entitlement.expires_at);
   const [status, setStatus] = useState<BillingStatus | null>(null);
@@ -43,8 +43,7 @@ export function useBillingOptions(): BillingOptions {
 
 /** The returned function resolves once the session's limits reflect the new plan. */
 export function useBillingAction(): (action: BillingAction) => Promise<void> {
-  const { billing } = useDependencies();
-  const { sync } = useVaultSession();
+  const { billing, sync } = useVaultSession();
   return async action => {
     await billing[action]();
     // The plan has changed on the server. A failed sync is retried, and is not a failed purchase.

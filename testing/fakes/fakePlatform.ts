@@ -42,5 +42,5 @@ export function createFakePlatform({
     instanceLock: createMemoryInstanceLock(),
     reviewPrompt: null,
     deviceLanguages: ['en-IN'],
-  } satisfies Omit<ServiceDependencies, 'api' | 'billing'>;
+  } satisfies Omit<ServiceDependencies, 'api' | 'storeClient'>;
 }

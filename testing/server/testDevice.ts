@@ -5,7 +5,6 @@ import type { ServiceDependencies } from '../../src/appDependencies';
 import type { Plan } from '../../src/domain/plans';
 import { createAccountService } from '../../src/services/account/createAccountService';
 import type { AccountService, SignInTicket } from '../../src/services/account/accountTypes';
-import { createBillingService } from '../../src/services/billing/createBillingService';
 import type { VaultSession } from '../../src/services/session/vaultSession';
 import {
   createFakePlatform,
@@ -42,8 +41,7 @@ export interface SignedInDevice extends TestDevice, TestLogin {
 export function createTestDevice(server: TestServer, options: TestDeviceOptions = {}): TestDevice {
   const platform = createFakePlatform({ clock: server.clock, ...options });
   const api = createInProcessApi(server, { ...options, connectivity: platform.connectivity });
-  const billing = createBillingService(api, createFakeStoreClient());
-  const dependencies = { ...platform, api, billing };
+  const dependencies = { ...platform, api, storeClient: createFakeStoreClient() };
 
   const device: TestDevice = {
     platform,
@@ -69,7 +67,7 @@ export function createTestDevice(server: TestServer, options: TestDeviceOptions 
 /** Requests a code for `email`, reads it from the server's mail and verifies it. */
 export async function obtainSignInTicket(
   server: TestServer,
-  { account }: TestDevice,
+  { account }: Pick<TestDevice, 'account'>,
   email: string,
 ): Promise<SignInTicket> {
   await account.requestCode(email, 'en');

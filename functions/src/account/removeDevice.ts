@@ -1,11 +1,9 @@
 import { removeDeviceOperation } from '../../../src/domain/operations/accountOperations';
 import { getCollections } from '../database';
-import { defineHandler } from '../defineHandler';
+import { definePublicHandler } from '../defineHandler';
 
-export const removeDevice = defineHandler(removeDeviceOperation, async (context, input) => {
-  const device = await getCollections(context.firestore).devices.doc(input.device_id).get();
-  if (device.data()?.user_id === context.caller.id) {
-    await device.ref.delete();
-  }
+/** Needs no session, which a locked device may lack. Only the device knows its `device_id`. */
+export const removeDevice = definePublicHandler(removeDeviceOperation, async (context, input) => {
+  await getCollections(context.firestore).devices.doc(input.device_id).delete();
   return null;
 });

@@ -23,7 +23,7 @@ function renderActions({ isOffline = false, hasStore = true } = {}) {
     <OfflineContext value={isOffline}>
       <PlanActions options={options} isSubscribed={false} onComplete={jest.fn()} />
     </OfflineContext>,
-    { dependencies: { billing }, session: {} },
+    { session: { billing } },
   );
   return storeClient;
 }

@@ -84,9 +84,15 @@ export function createSessionApi(api: ServerApi, options: SessionApiOptions): Se
     };
   }
 
+  // Each method is named, so that a new one cannot bypass the renewal unnoticed.
   return {
-    ...api,
+    signInWithToken: customToken => api.signInWithToken(customToken),
+    signOut: () => api.signOut(),
+    getSignedInUserId: () => api.getSignedInUserId(),
     callOperation: (operation, input) => runRequest(() => api.callOperation(operation, input)),
+    updateDisplayName: (...parameters) => runRequest(() => api.updateDisplayName(...parameters)),
+    markNotificationsRead: (...parameters) =>
+      runRequest(() => api.markNotificationsRead(...parameters)),
     subscribeToSyncSignal: (...parameters) =>
       keepSubscribed(() => api.subscribeToSyncSignal(...parameters)),
     subscribeToNotifications: (...parameters) =>

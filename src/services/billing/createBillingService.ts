@@ -8,7 +8,6 @@ import {
 import type { BillingStatus } from '../../domain/plans';
 import type { BillingService, StoreClient } from './billingService';
 
-/** `storeClient` is null in a build with no store, where only the trial is available. */
 export function createBillingService(
   api: ServerApi,
   storeClient: StoreClient | null,

@@ -1,4 +1,6 @@
 import type { ServiceDependencies } from '../../appDependencies';
+import type { BillingService } from '../billing/billingService';
+import { createBillingService } from '../billing/createBillingService';
 import { createDocumentService } from '../documents/documentService';
 import type { DocumentService } from '../documents/documentTypes';
 import {
@@ -30,6 +32,7 @@ export interface VaultSession {
   sharing: SharingService;
   documents: DocumentService;
   notifications: NotificationService;
+  billing: BillingService;
   ratingPrompt: RatingPromptService;
   /** Ends timers, listeners and storage writes. */
   close(): void;
@@ -50,7 +53,12 @@ async function startServices(context: SessionContext): Promise<Omit<VaultSession
   ]);
   const services = { sync, replica, privateState, vault, sharing, documents, notifications };
   sync.startSyncing(() => runSyncPass(context, services));
-  return { context, ...services, ratingPrompt: connectRatingPrompt(context, services) };
+  return {
+    context,
+    ...services,
+    billing: createBillingService(context.dependencies.api, context.dependencies.storeClient),
+    ratingPrompt: connectRatingPrompt(context, services),
+  };
 }
 
 /** Resolves from the device's cache, without the network. The first sync follows by itself. */
