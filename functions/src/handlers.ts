@@ -1,4 +1,5 @@
 import { deleteAccount } from './account/deleteAccount';
+import { getServerTime } from './account/getServerTime';
 import { registerAccount } from './account/registerAccount';
 import { registerDevice } from './account/registerDevice';
 import { releaseDeviceSecret } from './account/releaseDeviceSecret';
@@ -48,6 +49,7 @@ import { saveItem } from './vault/saveItem';
 export const handlers: OperationHandler[] = [
   // Account
   deleteAccount,
+  getServerTime,
   registerAccount,
   registerDevice,
   releaseDeviceSecret,

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { displayNameSchema } from '../displayName';
 import { LANGUAGES } from '../language';
-import { type Base64, base64Schema, emailSchema, idSchema } from '../primitives';
+import { type Base64, base64Schema, emailSchema, idSchema, type Timestamp } from '../primitives';
 import { defineOperation } from './defineOperation';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -72,6 +72,12 @@ export type DeviceSecretReply =
 export const releaseDeviceSecretOperation = defineOperation<DeviceSecretReply>()(
   'releaseDeviceSecret',
   z.object({ user_id: idSchema, device_id: idSchema, pin_proof: keySchema }),
+);
+
+/** Lets a locked device measure a PIN lockout on a clock that its user cannot change. */
+export const getServerTimeOperation = defineOperation<{ server_time: Timestamp }>()(
+  'getServerTime',
+  z.object({}),
 );
 
 /** Replaces a lost Firebase session on a registered device that is unlocked. */

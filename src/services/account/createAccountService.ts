@@ -17,6 +17,7 @@ import { createPinLockout } from './pinLockout';
 import { createPinUnlock } from './pinUnlock';
 import { createSessionController } from './sessionController';
 import { createSignInService, getPhraseEntropy } from './signInService';
+import { watchLockout } from './watchLockout';
 
 const INITIAL_STATE: AccountState = {
   phase: { name: 'loading' },
@@ -35,7 +36,7 @@ function ignoreError(): null {
 
 /** Starts loading the device's account at once. `state.phase` leaves `loading` when it is done. */
 export function createAccountService(dependencies: ServiceDependencies): AccountService {
-  const { api, crypto, keyStore, lifecycle } = dependencies;
+  const { api, crypto, keyStore } = dependencies;
   const store = createStore<AccountState>(() => INITIAL_STATE);
   const mutex = createMutex();
   const records = createDeviceRecordStore(dependencies.storage, store);
@@ -171,12 +172,8 @@ export function createAccountService(dependencies: ServiceDependencies): Account
     await eraseDevice('account_deleted');
   }
 
+  watchLockout(dependencies, { store, lockout, runInBackground });
   runInBackground(loadAccount);
-  lifecycle.subscribe(isInForeground => {
-    if (!isInForeground && store.getState().pinFailureCount > 0) {
-      runInBackground(lockout.saveRemainingWait);
-    }
-  });
 
   return {
     ...createSignInService(dependencies),

@@ -1,4 +1,5 @@
 import assert from 'node:assert';
+import { setImmediate } from 'node:timers/promises';
 
 import { TEST_PIN } from '../../../dev/testLogins';
 import { createManualClock } from '../../../testing/fakes/manualClock';
@@ -35,6 +36,22 @@ async function restartApp(device: TestDevice): Promise<void> {
   await waitUntil(() => getPhaseName(device) !== 'loading');
 }
 
+/** Resolves once the device has applied the reply to its request for the server's time. */
+async function waitForServerTime(device: TestDevice): Promise<void> {
+  await setImmediate();
+  await device.network.waitUntilIdle();
+  await setImmediate();
+}
+
+/** The device has a clock of its own, and has just started its first wait. */
+async function createLockedOutDevice(kind: 'phone' | 'browser') {
+  const device = await createTestAccount(server, { kind, clock: createManualClock() });
+  device.account.lockApp();
+  await enterWrongPins(device, 5);
+  await waitForServerTime(device);
+  return device;
+}
+
 describe.each(['phone', 'browser'] as const)('the PIN lock in a %s', kind => {
   it('is locked after a launch', async () => {
     const device = await createTestAccount(server, { kind });
@@ -67,11 +84,39 @@ describe.each(['phone', 'browser'] as const)('the PIN lock in a %s', kind => {
   });
 
   it('keeps the wait after a restart with the clock moved forward', async () => {
-    const device = await createLockedDevice(kind);
-    await enterWrongPins(device, 5);
-    server.clock.setTime(server.clock.getTime() + DAY_MS);
+    const device = await createLockedOutDevice(kind);
+    device.platform.clock.setTime(device.platform.clock.getTime() + DAY_MS);
     await restartApp(device);
+    await waitForServerTime(device);
     expect(getWaitMs(device)).toBe(MINUTE_MS);
+  });
+
+  it('counts the time that passed on the server while the app was closed', async () => {
+    const device = await createLockedOutDevice(kind);
+    server.clock.advanceTime(45_000);
+    await restartApp(device);
+    await waitForServerTime(device);
+    expect(getWaitMs(device)).toBe(15_000);
+  });
+
+  it('opens once the connection returns after the wait ended on the server', async () => {
+    const device = await createLockedOutDevice(kind);
+    device.platform.connectivity.setOnline(false);
+    server.clock.advanceTime(MINUTE_MS);
+    await restartApp(device);
+    device.platform.connectivity.setOnline(true);
+    await waitForServerTime(device);
+    await device.account.unlockWithPin(TEST_PIN);
+    expect(getPhaseName(device)).toBe('unlocked');
+  });
+
+  it("does not let an earlier wait's end shorten the next wait", async () => {
+    const device = await createLockedOutDevice(kind);
+    server.clock.advanceTime(MINUTE_MS);
+    device.platform.clock.advanceTime(MINUTE_MS);
+    await enterWrongPins(device, 1);
+    await waitForServerTime(device);
+    expect(getWaitMs(device)).toBe(2 * MINUTE_MS);
   });
 
   it('opens with the new PIN after a change', async () => {

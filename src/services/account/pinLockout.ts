@@ -3,12 +3,18 @@ import * as z from 'zod';
 import type { ServiceDependencies } from '../../appDependencies';
 import { AppError } from '../../domain/errors';
 import { getLockoutDuration } from '../../domain/pinPolicy';
+import type { Timestamp } from '../../domain/primitives';
 import type { AccountStore } from './accountTypes';
 import { KEY_STORE_ENTRIES } from './keyStoreEntries';
 
 const STORAGE_KEY = 'account/pin_lockout/v1';
 
-const lockoutSchema = z.object({ failure_count: z.int(), wait_ms: z.number() });
+const lockoutSchema = z.object({
+  failure_count: z.int(),
+  wait_ms: z.number(),
+  /** The end of the wait on the server's clock. Absent until the server has been reached. */
+  server_ends_at: z.number().optional(),
+});
 export type Lockout = z.infer<typeof lockoutSchema>;
 
 const NO_LOCKOUT: Lockout = { failure_count: 0, wait_ms: 0 };
@@ -20,7 +26,7 @@ export type PinLockout = ReturnType<typeof createPinLockout>;
 
 /**
  * Counts wrong PINs. A wait is stored as a duration and measured on the monotonic clock, so
- * neither a restart nor a change of the wall clock shortens it.
+ * neither a restart nor a change of the wall clock shortens it. Only the server's clock can.
  */
 export function createPinLockout(
   { clock, keyStore, storage }: ServiceDependencies,
@@ -54,7 +60,7 @@ export function createPinLockout(
       publishLockout(stored);
     }
     const waitMs = Math.max(0, store.getState().lockoutEndsAt - clock.getMonotonicTime());
-    return { failure_count: stored.failure_count, wait_ms: waitMs };
+    return { ...stored, wait_ms: waitMs };
   }
 
   /** Stores how much of the wait is left, so that the next launch does not repeat all of it. */
@@ -63,6 +69,16 @@ export function createPinLockout(
     if (lockout.failure_count > 0) {
       await writeLockout(lockout);
     }
+  }
+
+  /** `requestWaitMs` is the wait that remained when the request for `serverTime` was sent. */
+  async function applyServerTime(serverTime: Timestamp, requestWaitMs: number): Promise<void> {
+    const current = await loadLockout();
+    const serverEndsAt = current.server_ends_at ?? serverTime + requestWaitMs;
+    const waitMs = Math.min(current.wait_ms, Math.max(0, serverEndsAt - serverTime));
+    const lockout = { ...current, wait_ms: waitMs, server_ends_at: serverEndsAt };
+    await writeLockout(lockout);
+    publishLockout(lockout);
   }
 
   async function resetLockout(): Promise<void> {
@@ -100,5 +116,5 @@ export function createPinLockout(
     throw new AppError(code, `The PIN was refused at attempt ${lockout.failure_count}`);
   }
 
-  return { loadLockout, saveRemainingWait, resetLockout, runAttempt };
+  return { loadLockout, saveRemainingWait, applyServerTime, resetLockout, runAttempt };
 }
