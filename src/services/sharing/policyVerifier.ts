@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { decryptSharePolicy, type SharePolicy } from '../../crypto/sharePolicy';
 import { isShareOpen, type ShareRecord } from '../../domain/shareRecords';
 import { areTermsWithin } from '../../domain/sharing/shareTerms';
+import { readIntactValue } from '../session/encryptedStorage';
 import type { SessionContext } from '../session/sessionContext';
 
 const STORAGE_NAME = 'seen_share_policies';
@@ -26,7 +27,8 @@ function isRowCovered(share: ShareRecord, policy: SharePolicy): boolean {
 /** Calls to `verifyPolicy` must not overlap. */
 export async function createPolicyVerifier(context: SessionContext): Promise<PolicyVerifier> {
   const { dependencies, encryptedStorage, keys } = context;
-  let seenPolicies = (await encryptedStorage.readValue(STORAGE_NAME, seenPoliciesSchema)) ?? {};
+  let seenPolicies =
+    (await readIntactValue(encryptedStorage, STORAGE_NAME, seenPoliciesSchema)) ?? {};
 
   async function storeSeenPolicy(shareId: string, value: number | 'ended') {
     if (seenPolicies[shareId] !== value) {

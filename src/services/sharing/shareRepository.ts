@@ -4,7 +4,7 @@ import type { ShareRecord } from '../../domain/shareRecords';
 import type { ObservableState } from '../observableState';
 import { createMutex } from '../session/mutex';
 import type { SessionContext } from '../session/sessionContext';
-import type { AccountSnapshot, SyncService } from '../sync/syncTypes';
+import type { SyncService } from '../sync/syncTypes';
 import type { PeerKeys } from './peerKeys';
 import { createPolicyVerifier } from './policyVerifier';
 import {
@@ -13,6 +13,7 @@ import {
   resolveIncomingShare,
   resolveOutgoingShare,
 } from './resolvedShares';
+import { openShareReplies } from './shareReplies';
 import { createShareView } from './shareView';
 import type { SharingState } from './sharingTypes';
 
@@ -37,25 +38,13 @@ export async function createShareRepository(
   const state = createStore<SharingState>(() => ({ outgoingShares: [], incomingShares: [] }));
   const policyVerifier = await createPolicyVerifier(context);
   const mutex = createMutex();
-  const replies = new Map<string, ShareRecord>();
-
-  /** Newest first. A sync that began before an operation would otherwise look like a rollback. */
-  function mergeRecords(account: AccountSnapshot | null): ShareRecord[] {
-    const records = new Map(replies);
-    for (const record of account ? [...account.outgoing_shares, ...account.incoming_shares] : []) {
-      if (record.revision >= (replies.get(record.id)?.revision ?? 0)) {
-        replies.delete(record.id);
-        records.set(record.id, record);
-      }
-    }
-    return [...records.values()].sort((first, second) => second.created_at - first.created_at);
-  }
+  const replies = await openShareReplies(context.encryptedStorage);
 
   function resolveShares(): Promise<ResolvedShares> {
     return mutex.runExclusive(async () => {
       const { account } = sync.state.getState();
       const shares: ResolvedShares = { outgoing: [], incoming: [] };
-      for (const record of mergeRecords(account)) {
+      for (const record of await replies.mergeWithAccount(account)) {
         if (record.vault_id === context.userId) {
           const policy = await policyVerifier.verifyPolicy(record);
           shares.outgoing.push(await resolveOutgoingShare(peerKeys, record, policy));
@@ -77,9 +66,7 @@ export async function createShareRepository(
     state,
     resolveShares,
     async storeReply(record) {
-      if (record.revision >= (replies.get(record.id)?.revision ?? 0)) {
-        replies.set(record.id, record);
-      }
+      await mutex.runExclusive(() => replies.storeReply(record));
       await resolveShares();
     },
   };
