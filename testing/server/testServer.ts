@@ -15,6 +15,7 @@ import type { Operation } from '../../src/domain/operations/defineOperation';
 import { convertToJsonValue } from '../../src/domain/operations/transport';
 import { createFaultInjector, type FaultInjector } from '../fakes/faultInjector';
 import { createManualClock, type ManualClock } from '../fakes/manualClock';
+import { listMissingIndexes } from './queryIndexes';
 
 /** The real handlers, run in this process on the Firestore and Auth emulators. */
 export interface TestServer {
@@ -31,6 +32,8 @@ export interface TestServer {
   ): Promise<Output>;
   /** Registers work for `closeDevices`, such as ending a session or a listener. */
   addCleanup(cleanup: () => unknown): void;
+  /** The composite indexes that the queries so far need and `firestore.indexes.json` lacks. */
+  listMissingIndexes(): Promise<string[]>;
   closeDevices(): Promise<void>;
   closeServer(): Promise<void>;
 }
@@ -85,6 +88,7 @@ export function createTestServer({
       return reply as Required<typeof operation>['outputType'];
     },
     addCleanup: cleanup => cleanups.push(cleanup),
+    listMissingIndexes: () => listMissingIndexes(environment, projectId),
     closeDevices,
     async closeServer() {
       await closeDevices();
@@ -94,10 +98,16 @@ export function createTestServer({
   };
 }
 
-/** Call at the top of a Jest file. The devices of each test close when the test ends. */
+/**
+ * Call at the top of a Jest file. The devices of each test close when the test ends, and the file
+ * fails if any of its queries would lack an index in production.
+ */
 export function setUpTestServer(options?: TestServerOptions): TestServer {
   const server = createTestServer(options);
   afterEach(() => server.closeDevices());
-  afterAll(() => server.closeServer());
+  afterAll(async () => {
+    await server.closeServer();
+    expect(await server.listMissingIndexes()).toEqual([]);
+  });
   return server;
 }
