@@ -138,14 +138,14 @@ export const SAMPLE_ITEMS = {
     institution: 'EPFO',
     subtype: 'edli',
     benefit_inr: convertToPaise(7_00_000),
-    claim_process: 'File Form 5IF through the employer, with the death certificate.',
+    claim_process: 'Claim it through the employer along with the EPF, with the death certificate.',
   }),
   gratuity: createItem('entitlement', 'other', {
     title: 'Gratuity',
     institution: 'Sahyadri Software',
     subtype: 'gratuity',
     benefit_inr: convertToPaise(5_80_000),
-    claim_process: 'Write to HR. The nominee applies on Form J.',
+    claim_process: 'Write to HR. The nominee applies.',
     nominees: [HUSBAND],
   }),
 };

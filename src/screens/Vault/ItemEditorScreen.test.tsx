@@ -53,7 +53,7 @@ describe('a new item', () => {
 
     const { content } = await saveForm(vault.saveItem);
 
-    expect(content.payload.claim_process).toContain('Form 5IF');
+    expect(content.payload.claim_process).toContain('EPF death claim');
   });
 
   it("adds a suggested nominee with that person's relation and the whole share", async () => {
