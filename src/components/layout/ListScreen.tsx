@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
+import { ListCell } from './ListCell';
 import { ScreenFrame, useBodyBottomPadding, type ScreenFrameProps } from './ScreenFrame';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
@@ -46,6 +47,7 @@ export function ListScreen<Item>({
           // Anchoring would scroll the header away when a filter or a new row changes the top.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={<View style={styles.header}>{listHeader}</View>}
           ListEmptyComponent={<View style={styles.block}>{listEmpty}</View>}
           ListFooterComponent={listFooter ? <View style={styles.block}>{listFooter}</View> : null}
