@@ -1,7 +1,17 @@
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
+import { BackupContentsScreen } from '../screens/Backup/BackupContentsScreen';
+import { BackupDocumentScreen } from '../screens/Backup/BackupDocumentScreen';
+import { BackupExportScreen } from '../screens/Backup/BackupExportScreen';
+import { BackupItemScreen } from '../screens/Backup/BackupItemScreen';
+import { BackupRestoreScreen } from '../screens/Backup/BackupRestoreScreen';
+import { BackupScreen } from '../screens/Backup/BackupScreen';
 import { DocumentDetailScreen } from '../screens/Documents/DocumentDetailScreen';
 import { DocumentViewerScreen } from '../screens/Documents/DocumentViewerScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { ClaimGuideScreen } from '../screens/Preparedness/ClaimGuideScreen';
+import { PreparednessSummaryScreen } from '../screens/Preparedness/PreparednessSummaryScreen';
+import { ReadinessChecksScreen } from '../screens/Preparedness/ReadinessChecksScreen';
+import { RecoverySheetScreen } from '../screens/Preparedness/RecoverySheetScreen';
 import { RecoveryCheckScreen } from '../screens/Recovery/RecoveryCheckScreen';
 import { RecoveryPhraseScreen } from '../screens/Recovery/RecoveryPhraseScreen';
 import { PlanScreen } from '../screens/Plan/PlanScreen';
@@ -43,6 +53,12 @@ export function RootNavigator() {
       <Stack.Screen name="SharedVault" component={SharedVaultScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="BackupExport" component={BackupExportScreen} />
+      <Stack.Screen name="BackupContents" component={BackupContentsScreen} />
+      <Stack.Screen name="BackupItem" component={BackupItemScreen} />
+      <Stack.Screen name="BackupDocument" component={BackupDocumentScreen} />
+      <Stack.Screen name="BackupRestore" component={BackupRestoreScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="ChangePin" component={ChangePinScreen} />
@@ -51,6 +67,10 @@ export function RootNavigator() {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="FailedMutations" component={FailedMutationsScreen} />
       <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
+      <Stack.Screen name="ClaimGuide" component={ClaimGuideScreen} />
+      <Stack.Screen name="PreparednessSummary" component={PreparednessSummaryScreen} />
+      <Stack.Screen name="ReadinessChecks" component={ReadinessChecksScreen} />
+      <Stack.Screen name="RecoverySheet" component={RecoverySheetScreen} />
     </Stack.Navigator>
   );
 }

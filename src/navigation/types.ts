@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CategoryId } from '../domain/items/categories/categoryTypes';
+import type { ClaimRoute } from '../domain/preparedness/claimGuides';
 import type { ItemCategory, ItemKind } from '../domain/records';
 
 /** Parameters appear in the web app's URLs, so they hold ids and enums, never vault content. */
@@ -39,7 +40,7 @@ export type RootStackParamList = {
   // Preparedness
   /** With `previewShareId`, the owner sees exactly what that share's grantee sees. */
   PreparednessSummary: { vaultId: string; previewShareId?: string };
-  ClaimGuide: { vaultId: string; itemId: string };
+  ClaimGuide: { vaultId: string; itemId: string; claimRoute?: ClaimRoute };
   ReadinessChecks: undefined;
   RecoverySheet: undefined;
 
@@ -49,6 +50,11 @@ export type RootStackParamList = {
 
   // Backup
   Backup: undefined;
+  BackupExport: undefined;
+  BackupContents: undefined;
+  BackupItem: { itemId: string };
+  BackupDocument: { documentId: string };
+  BackupRestore: undefined;
 
   // Settings
   Privacy: undefined;

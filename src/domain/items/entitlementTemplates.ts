@@ -1,6 +1,6 @@
 import { PAISE_PER_RUPEE } from '../money';
 
-const LAKH_PAISE = 100_000 * PAISE_PER_RUPEE;
+export const LAKH_PAISE = 100_000 * PAISE_PER_RUPEE;
 
 /**
  * Benefits that families miss. The title, provider and claim process of each are translations.

@@ -1,5 +1,7 @@
 import account from './account.json';
+import backup from './backup.json';
 import categories from './categories.json';
+import claims from './claims.json';
 import common from './common.json';
 import sync from './sync.json';
 import documents from './documents.json';
@@ -8,19 +10,23 @@ import plan from './plan.json';
 import navigation from './navigation.json';
 import notifications from './notifications.json';
 import sharing from './sharing.json';
+import preparedness from './preparedness.json';
 import settings from './settings.json';
 import platform from './platform.json';
 import vault from './vault.json';
 
 export const hi = {
   account,
+  backup,
   categories,
+  claims,
   common,
   documents,
   errors,
   plan,
   navigation,
   notifications,
+  preparedness,
   settings,
   sharing,
   sync,

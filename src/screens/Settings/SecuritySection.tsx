@@ -44,6 +44,12 @@ export function SecuritySection() {
           onPress={() => navigation.navigate('RecoveryPhrase')}
         />
         <ListRow
+          icon="printer-outline"
+          title={t('navigation.pages.RecoverySheet')}
+          subtitle={t('preparedness.recoverySheet.settingsHint')}
+          onPress={() => navigation.navigate('RecoverySheet')}
+        />
+        <ListRow
           icon="lock-outline"
           title={t('account.settings.lockNow')}
           subtitle={t('account.settings.lockHint')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardGroup, ListRow, Screen, Section } from '../../components';
 import { PlanRow } from '../Plan/PlanRow';
+import { OwnSummaryRow } from '../Preparedness/summary/OwnSummaryRow';
 import { DangerSection } from './DangerSection';
 import { DisplaySettingsGroup } from './DisplaySettingsGroup';
 import { ProfileCard } from './ProfileCard';
@@ -18,6 +19,14 @@ export function SettingsScreen() {
       <Section title={t('settings.vault.title')} icon="safe-square-outline">
         <CardGroup>
           <PlanRow />
+          <OwnSummaryRow />
+          <ListRow
+            icon="file-lock-outline"
+            tone="info"
+            title={t('backup.title')}
+            subtitle={t('backup.settingsHint')}
+            onPress={() => navigation.navigate('Backup')}
+          />
           <ListRow
             icon="delete-restore"
             title={t('settings.vault.deleted')}

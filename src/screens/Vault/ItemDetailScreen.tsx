@@ -8,6 +8,7 @@ import type { VaultItem } from '../../domain/vaultContent';
 import type { RootScreenProps } from '../../navigation/types';
 import { useVaultItem, useVaultRole } from '../../store/vaultStore';
 import { LinkedDocumentsSection } from '../Documents/links/LinkedDocumentsSection';
+import { ClaimGuideRow } from '../Preparedness/claims/ClaimGuideRow';
 import { ItemAudienceSection } from '../Sharing/ItemAudienceSection';
 import { ItemBody } from './components/ItemBody';
 import { ItemPlaceholderScreen } from './components/ItemPlaceholderScreen';
@@ -78,6 +79,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
         />
       )}
       <ItemBody item={item} context={context} />
+      <ClaimGuideRow item={item} />
       <LinkedDocumentsSection vaultId={vaultId} itemId={itemId} />
       <SecuredLoansSection vaultId={vaultId} itemId={itemId} />
       {isOwner && <ItemAudienceSection itemId={itemId} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Screen, Text } from '../../../components';
+import { RecoverySheetButton } from '../../Preparedness/print/RecoverySheetButton';
 import { RecoveryWordGrid } from '../../Recovery/components/RecoveryWordGrid';
 import type { StepProps } from '../components/StepLayout';
 
@@ -12,6 +13,7 @@ export function PhraseStep({ onboarding }: StepProps) {
       <Notice tone="warning" message={t('account.phrase.lossWarning')} />
       <RecoveryWordGrid words={onboarding.draft.words} />
       <Notice tone="primary" message={t('account.phrase.secrecyWarning')} />
+      <RecoverySheetButton variant="tonal" account={onboarding.draft} />
       {/* Not a fixed footer: on a small phone the user has to scroll past all 24 words. */}
       <Button
         label={t('account.phrase.written')}

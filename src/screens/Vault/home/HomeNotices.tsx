@@ -1,3 +1,4 @@
+import { ReadinessNotice } from '../../Preparedness/readiness/ReadinessNotice';
 import { AccountNotices } from '../../Recovery/AccountNotices';
 import { ShareNotices } from '../../Sharing/ShareNotices';
 import { SyncNotices } from '../../Sync/SyncNotices';
@@ -9,6 +10,7 @@ export function HomeNotices() {
       <SyncNotices />
       <ShareNotices />
       <AccountNotices />
+      <ReadinessNotice />
     </>
   );
 }

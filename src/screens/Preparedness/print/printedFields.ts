@@ -1,0 +1,67 @@
+import { maskIdentifier } from '../../../domain/items/identifiers';
+import { isNomineeMissing } from '../../../domain/items/nominees';
+import type { ItemContent } from '../../../domain/vaultContent';
+import { type DisplayContext, listFieldValues } from '../../Vault/text/displayFields';
+import { formatNomineeShares } from '../summary/summaryText';
+
+export interface PrintOptions {
+  hasFullIdentifiers: boolean;
+  hasAmounts: boolean;
+  hasNotes: boolean;
+  hasGuides: boolean;
+}
+
+export const DEFAULT_PRINT_OPTIONS: PrintOptions = {
+  hasFullIdentifiers: false,
+  hasAmounts: false,
+  hasNotes: false,
+  hasGuides: true,
+};
+
+/** Three or more groups of four digits, or a run of digits that is longer than a postal code. */
+const LONG_NUMBER_PATTERN = /[\d०-९]{4}(?:[ -][\d०-९]{4}){2,}|[\d०-९]{7,}/g;
+
+/** People also write account numbers in titles and in fields such as "EMI is paid from". */
+export function maskFreeText(text: string, { hasFullIdentifiers }: PrintOptions): string {
+  return hasFullIdentifiers
+    ? text
+    : text.replace(LONG_NUMBER_PATTERN, number => maskIdentifier(number));
+}
+
+type FieldValue = ReturnType<typeof listFieldValues>[number];
+
+function isPrinted({ field }: FieldValue, { payload }: ItemContent, options: PrintOptions) {
+  if (field.type === 'amount' || field.key === 'valuation_date') {
+    return options.hasAmounts;
+  }
+  if (field.type === 'people') {
+    // The owner alone is the default, and is already named in the title.
+    return field.key !== 'holders' || Boolean(payload.holders?.some(({ name }) => name !== null));
+  }
+  return field.key !== 'notes' || options.hasNotes;
+}
+
+function getPrintedText({ field, text, maskedText }: FieldValue, options: PrintOptions): string {
+  if (field.type === 'identifier') {
+    return options.hasFullIdentifiers ? text : (maskedText ?? text);
+  }
+  return field.type === 'phone' || field.key === 'notes' ? text : maskFreeText(text, options);
+}
+
+export function listPrintedFields(
+  item: ItemContent,
+  context: DisplayContext,
+  options: PrintOptions,
+): { label: string; text: string }[] {
+  const { t } = context;
+  const nomineeText = isNomineeMissing(item)
+    ? t('preparedness.nominees.missing')
+    : formatNomineeShares(t, item.payload);
+
+  return [
+    ...listFieldValues(item, context)
+      .filter(value => isPrinted(value, item, options))
+      .map(value => ({ label: value.label, text: getPrintedText(value, options) })),
+    ...(nomineeText ? [{ label: t('categories.fields.nominees'), text: nomineeText }] : []),
+  ];
+}

@@ -1,0 +1,49 @@
+import type { TFunction } from 'i18next';
+
+import type { ItemPayload } from '../../../domain/items/itemPayload';
+import { computeVaultTotals } from '../../../domain/items/totals';
+import type { NomineeGroup } from '../../../domain/preparedness/summaryGroups';
+import type { VaultItem } from '../../../domain/vaultContent';
+import { formatNomineeShare, joinParts } from '../../Vault/text/nomineeText';
+
+type AmountFormatter = (paise: number) => string;
+
+export function listTotals(
+  t: TFunction,
+  { items, ownerName }: { items: VaultItem[]; ownerName: string },
+  formatPaise: AmountFormatter,
+) {
+  const { estimatedValue, owed, ownerLifeCover } = computeVaultTotals(items, ownerName);
+  const missingCount =
+    estimatedValue.missingCount + owed.missingCount + ownerLifeCover.missingCount;
+  return {
+    statistics: [
+      { label: t('preparedness.summary.owns'), value: formatPaise(estimatedValue.paise) },
+      { label: t('preparedness.summary.owes'), value: formatPaise(owed.paise) },
+      { label: t('vault.totals.lifeCover'), value: formatPaise(ownerLifeCover.paise) },
+    ],
+    missingText: missingCount > 0 ? t('vault.totals.missing', { count: missingCount }) : null,
+  };
+}
+
+/** Such as "Arjun Sharma 60% · Diya Sharma 40%". */
+export function formatNomineeShares(t: TFunction, payload: ItemPayload): string {
+  return joinParts(
+    payload.nominees.map(
+      ({ name, share_pct }, index) =>
+        `${name}\u00a0${formatNomineeShare(t, share_pct, index, payload.is_successive_nomination)}`,
+    ),
+  );
+}
+
+export function listNomineeTotals(
+  t: TFunction,
+  { assetPaise, lifeCoverPaise }: NomineeGroup,
+  formatPaise: AmountFormatter,
+): string[] {
+  return [
+    assetPaise > 0 && t('preparedness.nominees.assets', { amount: formatPaise(assetPaise) }),
+    lifeCoverPaise > 0 &&
+      t('preparedness.nominees.lifeCover', { amount: formatPaise(lifeCoverPaise) }),
+  ].filter(text => text !== false);
+}
