@@ -11,6 +11,7 @@ import { ItemDetailScreen } from '../src/screens/Vault/ItemDetailScreen';
 import { ItemEditorScreen } from '../src/screens/Vault/ItemEditorScreen';
 import { VaultHomeScreen } from '../src/screens/Vault/VaultHomeScreen';
 import { createDocumentIntakeService } from '../src/services/documents/documentIntakeService';
+import type { SharingService } from '../src/services/sharing/sharingTypes';
 import type { VaultItems } from '../src/services/vault/vaultTypes';
 import { createAccountState } from './accountStub';
 import { createTestItem } from './itemFactory';
@@ -36,14 +37,16 @@ type VaultRoute = {
 interface RenderOptions extends Partial<VaultItems> {
   /** Renders for a trusted person with this permission, instead of for the owner, Meera Sharma. */
   permission?: SharePermission;
+  /** Replaces these members of the session's sharing service. */
+  sharing?: Partial<SharingService>;
 }
 
 function PlanPlaceholder({ route }: RootScreenProps<'Plan'>) {
   return <Text>{`Plan, limit: ${route.params?.limit}`}</Text>;
 }
 
-async function renderInSession(navigator: ReactElement, options: RenderOptions) {
-  const { permission, ...vaultItems } = options;
+export async function renderInSession(navigator: ReactElement, options: RenderOptions) {
+  const { permission, sharing, ...vaultItems } = options;
   const session = await createOfflineSession({
     userId: permission ? GRANTEE_ID : OWNER_ID,
     displayName: permission ? 'Arjun Sharma' : 'Meera Sharma',
@@ -55,7 +58,10 @@ async function renderInSession(navigator: ReactElement, options: RenderOptions) 
   openSessions.push(session);
   const account = { state: createAccountState({ phase: { name: 'unlocked', session } }) };
   const documentIntake = createDocumentIntakeService(session.context.dependencies, account.state);
-  renderWithProviders(navigator, { session, services: { account, documentIntake } });
+  renderWithProviders(navigator, {
+    session: { ...session, sharing: { ...session.sharing, ...sharing } },
+    services: { account, documentIntake },
+  });
   // FlashList finishes its first layout in an animation frame.
   await act(() => jest.advanceTimersToNextTimerAsync());
   return session;

@@ -80,7 +80,7 @@ export function FamilyScreen({ navigation, route }: BottomTabScreenProps<TabPara
       {...createRecordListProps(search.entries)}
       listHeader={!isSearching && (isLoaded ? shares : <LoadingVaultState />)}
       listEmpty={isSearching && <NoResults onClear={() => setQuery('')} />}
-      footer={
+      listFooter={
         !isIncoming &&
         shareCount > 0 && (
           <Button

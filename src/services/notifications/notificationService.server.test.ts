@@ -40,7 +40,7 @@ it('keeps the list and an offline read mark across a restart', async () => {
   device.platform.connectivity.setOnline(false);
   await device.session.notifications.markNotificationsRead([notification.id]);
 
-  await device.restartApp();
+  device.restartApp();
   await device.account.unlockWithPin(TEST_PIN);
 
   expect(getNotifications(device)).toEqual([{ ...notification, read: true }]);

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardGroup, ListRow, Notice, Section } from '../../../components';
+import { Button, CardGroup, ListRow, Notice, Section } from '../../../components';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useChangeLabels } from '../../Sync/useChangeLabels';
 import { RecordLinkRow } from '../components/recordList';
@@ -14,7 +15,7 @@ import { KeyChangeCard } from './KeyChangeCard';
 import { PendingInvitationCard } from './PendingInvitationCard';
 import { StatusCard } from './StatusCard';
 
-const MAX_LISTED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 4;
 
 function ScopeSection({ share: { terms, record } }: { share: ShareView }) {
   const { t } = useTranslation();
@@ -22,7 +23,9 @@ function ScopeSection({ share: { terms, record } }: { share: ShareView }) {
   const { formatTime } = useChangeLabels();
   const records = useRecordsInScope(terms);
   const isFullVault = terms.scope === 'full_vault';
-  const rows = isFullVault ? [] : createRecordRows(records).slice(0, MAX_LISTED_ROW_COUNT);
+  const rows = isFullVault ? [] : createRecordRows(records);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <Section
       title={t('sharing.detail.scope')}
@@ -36,9 +39,17 @@ function ScopeSection({ share: { terms, record } }: { share: ShareView }) {
             subtitle={t('sharing.editor.scope.full_vault.description')}
           />
         )}
-        {rows.map(row => (
+        {visibleRows.map(row => (
           <RecordLinkRow key={row.key} row={row} />
         ))}
+        {visibleRows.length < rows.length && (
+          <Button
+            variant="text"
+            isCompact
+            label={t('sharing.detail.showMore', { rowCount: rows.length - visibleRows.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
         <ListRow
           icon="eye-outline"
           tone="info"

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, showToast } from '../../../components';
+import { Button, ErrorNotice, showToast, Text } from '../../../components';
+import { getResendTime } from '../../../domain/shareRecords';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useSharingActions } from '../../../store/sharingStore';
+import { useSyncActions } from '../../../store/syncStore';
+import { useChangeLabels } from '../../Sync/useChangeLabels';
 import { useDayFormatter } from '../hooks/useDayFormatter';
 import { StatusCard } from './StatusCard';
 
@@ -13,6 +16,9 @@ export function PendingInvitationCard({ share: { record } }: { share: ShareView 
   const { resendInvitation } = useSharingActions();
   const formatDay = useDayFormatter();
   const isOffline = useIsOffline();
+  const { formatTime } = useChangeLabels();
+  const resendTime = getResendTime(record);
+  const canResend = useSyncActions().getServerTime() >= resendTime;
   const isSent = record.invitation_sent_at !== null;
   const resend = useAsyncAction(async () => {
     await resendInvitation(record.id);
@@ -32,9 +38,14 @@ export function PendingInvitationCard({ share: { record } }: { share: ShareView 
         variant="tonal"
         label={t('sharing.invitation.resend')}
         isBusy={resend.isBusy}
-        isDisabled={isOffline}
+        isDisabled={isOffline || !canResend}
         onPress={() => resend.run()}
       />
+      {!canResend && (
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          {t('sharing.invitation.resendAfter', { time: formatTime(resendTime) })}
+        </Text>
+      )}
     </StatusCard>
   );
 }
