@@ -8,6 +8,7 @@ import { createNativePersistence } from './src/api/nativePersistence';
 import { App } from './src/App';
 import { createReleaseServices } from './src/createReleaseServices';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
+import { createAppServices } from './src/services/createAppServices';
 
 const settings = {
   FIREBASE_API_KEY,
@@ -18,13 +19,17 @@ const settings = {
   WEB_APP_URL,
 };
 
+const platform = createNativePlatform();
+
 const dependencies = {
-  ...createNativePlatform(),
-  ...createReleaseServices(settings, createNativePersistence()),
+  ...platform,
+  ...createReleaseServices(settings, createNativePersistence(), platform.connectivity),
 };
 
+const services = createAppServices(dependencies);
+
 function Root() {
-  return <App dependencies={dependencies} />;
+  return <App dependencies={dependencies} services={services} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

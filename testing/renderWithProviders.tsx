@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import { Fragment, type PropsWithChildren, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { AppDependencies } from '../src/appDependencies';
 import { AppProviders } from '../src/AppProviders';
@@ -34,6 +34,7 @@ export function renderWithProviders(element: ReactElement, options: RenderOption
       RootProvider: Fragment,
       FormScrollView: ScrollView,
       KeyboardStickyView: Fragment,
+      KeyboardAvoidingView: View,
       ...options.dependencies?.components,
     },
   } as AppDependencies;

@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
 import type { AppDependencies } from '../src/appDependencies';
+import { createAppServices } from '../src/services/createAppServices';
 import { useLanguage } from '../src/store/preferencesStore';
 import { useAppTheme } from '../src/theme';
 
@@ -26,7 +27,7 @@ export function renderApp(dependencies: AppDependencies, overlay?: ReactNode): v
     throw new Error('The page has no element with the id "root"');
   }
   createRoot(rootElement).render(
-    <App dependencies={dependencies}>
+    <App dependencies={dependencies} services={createAppServices(dependencies)}>
       <DocumentAttributes />
       {overlay}
     </App>,

@@ -5,6 +5,7 @@ import { name as appName } from '../../app.json';
 import { createNativePersistence } from '../../src/api/nativePersistence';
 import { App } from '../../src/App';
 import { createNativePlatform } from '../../src/platform/native/createNativePlatform';
+import { createAppServices } from '../../src/services/createAppServices';
 import { DevControls } from '../controls/DevControls';
 import { createDevServices } from '../createDevServices';
 import { createLocalEnvironment } from '../localEnvironment';
@@ -29,15 +30,19 @@ function getMetroHost(): string {
 
 const environment = createLocalEnvironment(0, getMetroHost());
 
+const platform = createNativePlatform();
+
 const dependencies = {
-  ...createNativePlatform(),
-  ...createDevServices(environment, createNativePersistence()),
+  ...platform,
+  ...createDevServices(environment, createNativePersistence(), platform.connectivity),
   reviewPrompt: fakeReviewPrompt,
 };
 
+const services = createAppServices(dependencies);
+
 function Root() {
   return (
-    <App dependencies={dependencies}>
+    <App dependencies={dependencies} services={services}>
       <DevControls environment={environment} />
       <FakeReviewPrompt />
     </App>

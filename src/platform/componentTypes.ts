@@ -1,5 +1,5 @@
 import type { ComponentType, PropsWithChildren } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import type { ScrollViewProps, ViewProps } from 'react-native';
 
 import type { PickResult } from './fileTypes';
 
@@ -35,8 +35,10 @@ export interface PlatformComponents {
   RootProvider: ComponentType<PropsWithChildren>;
   /** Keeps the focused field above the keyboard. */
   FormScrollView: ComponentType<ScrollViewProps>;
-  /** Keeps a footer or a sheet above the keyboard. */
+  /** Keeps a footer above the keyboard. */
   KeyboardStickyView: ComponentType<PropsWithChildren>;
+  /** Keeps a sheet or a dialog above the keyboard, by padding its own bottom edge. */
+  KeyboardAvoidingView: ComponentType<ViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   CameraCapture: ComponentType<CameraCaptureProps>;
   PdfViewer: ComponentType<PdfViewerProps>;

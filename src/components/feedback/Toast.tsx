@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
@@ -7,6 +8,7 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { reportVisibleError } from '../../hooks/visibleErrors';
+import { useDependencies } from '../../store/appContext';
 import {
   MIN_TOUCH_SIZE,
   radii,
@@ -45,6 +47,13 @@ export function showToast(message: string, { tone = 'success', action }: ToastOp
 
 function Toast({ message, tone = 'success', action }: ToastOptions & { message: string }) {
   const styles = useThemedStyles(createStyles);
+  const { haptics } = useDependencies();
+
+  useEffect(() => {
+    if (tone !== 'info') {
+      haptics.playFeedback(tone);
+    }
+  }, [haptics, message, tone]);
 
   function runAction() {
     hideMessage();

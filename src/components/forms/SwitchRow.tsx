@@ -1,6 +1,7 @@
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useTimingAnimation } from '../../hooks/useTimingAnimation';
+import { useDependencies } from '../../store/appContext';
 import { radii, useThemedStyles, type AppTheme } from '../../theme';
 import { Touchable } from '../basic/Touchable';
 import { RowContent, type RowContentProps } from '../lists/RowContent';
@@ -17,13 +18,20 @@ interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps) {
   const styles = useThemedStyles(createStyles);
   const translateX = useTimingAnimation(value ? THUMB_TRAVEL : 0, TOGGLE_DURATION_MS);
+  const { haptics } = useDependencies();
+
+  function toggleValue() {
+    haptics.playFeedback('selection');
+    onChange(!value);
+  }
+
   return (
     <Touchable
       role="switch"
       feedback="highlight"
       aria-checked={value}
       disabled={contentProps.isDisabled}
-      onPress={() => onChange(!value)}
+      onPress={toggleValue}
     >
       <RowContent
         {...contentProps}

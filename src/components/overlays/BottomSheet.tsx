@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,9 +7,9 @@ import { radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
 import { Text } from '../basic/Text';
 import { IconButton } from '../buttons/IconButton';
 import { Overlay, type OverlayControlProps } from './Overlay';
+import { useDragToClose } from './useDragToClose';
 
 const MAX_WIDTH = 560;
-const SWIPE_TO_CLOSE_DISTANCE = 40;
 
 interface BottomSheetProps extends OverlayControlProps, PropsWithChildren {
   title: string;
@@ -28,26 +28,16 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isWideLayout = useIsWideLayout();
-  const touchStartYRef = useRef(0);
+  const { dragOffset, dragHandlers } = useDragToClose(controlProps.onClose);
   return (
     <Overlay
       {...controlProps}
       label={title}
       placement={isWideLayout ? 'center' : 'bottom'}
       maxWidth={MAX_WIDTH}
+      dragOffset={dragOffset}
     >
-      <View
-        style={styles.header}
-        onStartShouldSetResponder={() => !isWideLayout}
-        onResponderGrant={({ nativeEvent }) => {
-          touchStartYRef.current = nativeEvent.pageY;
-        }}
-        onResponderRelease={({ nativeEvent }) => {
-          if (nativeEvent.pageY - touchStartYRef.current > SWIPE_TO_CLOSE_DISTANCE) {
-            controlProps.onClose();
-          }
-        }}
-      >
+      <View style={styles.header} {...(!isWideLayout && dragHandlers)}>
         {!isWideLayout && <View style={styles.handle} />}
         <View style={styles.titleRow}>
           <Text variant="header" isHeading numberOfLines={3} style={styles.title}>

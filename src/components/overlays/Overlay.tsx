@@ -1,17 +1,10 @@
 import { useState, type PropsWithChildren } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Animated, Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayRegistration } from '../../hooks/useIsOverlayOpen';
 import { useTimingAnimation } from '../../hooks/useTimingAnimation';
+import { useDependencies } from '../../store/appContext';
 import { radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
 import { PrivacyCover } from '../layout/SplashView';
 
@@ -30,6 +23,8 @@ interface OverlayProps extends OverlayControlProps, PropsWithChildren {
   label: string;
   placement: 'bottom' | 'center';
   maxWidth: number;
+  /** How far the user has dragged the panel down, in points. */
+  dragOffset?: Animated.Value;
 }
 
 /** The modal, backdrop and transition under sheets and dialogs. `Modal` traps the focus. */
@@ -40,9 +35,11 @@ export function Overlay({
   label,
   placement,
   maxWidth,
+  dragOffset,
   children,
 }: OverlayProps) {
   const styles = useThemedStyles(createStyles);
+  const { KeyboardAvoidingView } = useDependencies().components;
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   // Stays true until the closing transition ends.
@@ -66,10 +63,11 @@ export function Overlay({
     { initialValue: 0, onFinish: finishTransition },
   );
   const isAtBottom = placement === 'bottom';
-  const translateY = progress.interpolate({
+  const transitionOffset = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [isAtBottom ? height : spacing.xxl, 0],
   });
+  const translateY = dragOffset ? Animated.add(transitionOffset, dragOffset) : transitionOffset;
 
   return (
     <Modal
@@ -87,7 +85,7 @@ export function Overlay({
         onResponderRelease={onClose}
         style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: progress }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <KeyboardAvoidingView style={styles.layer}>
         <View
           style={[
             styles.layer,

@@ -14,7 +14,13 @@ import { createNativeFileStorage } from './files/fileStorage';
 import { createNativeImageProcessor } from './files/imageProcessor';
 import { createNativeTemporaryFiles } from './files/temporaryFiles';
 import { createNativeKeyStore } from './keyStore';
-import { FileDropZone, FormScrollView, KeyboardStickyView, RootProvider } from './layoutComponents';
+import {
+  FileDropZone,
+  FormScrollView,
+  KeyboardAvoidingView,
+  KeyboardStickyView,
+  RootProvider,
+} from './layoutComponents';
 import { PdfViewer } from './PdfViewer';
 import { createNativeScreenPrivacy } from './screenPrivacy';
 import SandookDevice from './specs/NativeSandookDevice';
@@ -57,6 +63,7 @@ export function createNativePlatform(): PlatformDependencies {
       RootProvider,
       FormScrollView,
       KeyboardStickyView,
+      KeyboardAvoidingView,
       DatePicker,
       CameraCapture,
       PdfViewer,

@@ -1,14 +1,23 @@
 import { type PropsWithChildren, useEffect } from 'react';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Appearance, type ScrollViewProps, StyleSheet, View, type ViewProps } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import * as KeyboardController from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePreferences } from '../../store/preferencesStore';
+
 /** Leaves room between the focused field and the keyboard for its error and a sticky footer. */
 const FOCUSED_FIELD_OFFSET = 112;
 
 export function RootProvider({ children }: PropsWithChildren) {
+  const themeMode = usePreferences(state => state.themeMode);
+
+  // The keyboard, the pickers and the system's dialogs follow the theme chosen in Settings.
+  useEffect(() => {
+    Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
+  }, [themeMode]);
+
   useEffect(() => {
     void BootSplash.hide({ fade: true });
   }, []);
@@ -34,6 +43,11 @@ export function KeyboardStickyView({ children }: PropsWithChildren) {
       {children}
     </KeyboardController.KeyboardStickyView>
   );
+}
+
+/** On Android a modal is a window of its own, whose keyboard this library tracks. */
+export function KeyboardAvoidingView(props: ViewProps) {
+  return <KeyboardController.KeyboardAvoidingView behavior="padding" {...props} />;
 }
 
 /** A phone has no drag and drop, so this only lays out its children. */

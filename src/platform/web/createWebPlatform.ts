@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createAppLifecycle } from '../appLifecycle';
 import type { PlatformDependencies } from '../platformDependencies';
@@ -40,6 +40,7 @@ export function createWebPlatform(): PlatformDependencies {
       // The browser itself moves the page clear of the on-screen keyboard.
       FormScrollView: ScrollView,
       KeyboardStickyView: Fragment,
+      KeyboardAvoidingView: View,
       DatePicker,
       CameraCapture,
       PdfViewer,

@@ -15,6 +15,7 @@ import {
 import type { VaultDocument } from '../../domain/vaultContent';
 import type { RootScreenProps } from '../../navigation/types';
 import { useDocumentStore, useVaultDocument } from '../../store/documentStore';
+import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId } from '../../store/vaultStore';
 import { UnavailableDocument } from './components/UnavailableDocument';
 import { AttachedItemsSection } from './detail/AttachedItemsSection';
@@ -47,6 +48,7 @@ interface DocumentDetailProps {
 
 function DocumentDetail({ document, onRemoveStart }: DocumentDetailProps) {
   const { t } = useTranslation();
+  const { syncNow } = useSyncActions();
   const navigation = useNavigation();
   const isOwner = useOwnVaultId() === document.vault_id;
   const upload = useDocumentStore(state => state.uploads[document.id]);
@@ -58,6 +60,7 @@ function DocumentDetail({ document, onRemoveStart }: DocumentDetailProps) {
 
   return (
     <Screen
+      onRefresh={syncNow}
       title={t('documents.detail.title')}
       actions={
         isOwner && (

@@ -15,6 +15,7 @@ import { type CalendarDate, countDaysBetween, formatCalendarDate } from '../../d
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNotificationActions, useNotificationStore } from '../../store/notificationStore';
 import { useLanguage } from '../../store/preferencesStore';
+import { useSyncActions } from '../../store/syncStore';
 import { useToday } from '../Vault/hooks/useToday';
 import { createNotificationEntries, type NotificationEntry } from './notificationEntries';
 import { NotificationRow } from './NotificationRow';
@@ -41,6 +42,7 @@ function renderEntry({ item: entry }: { item: NotificationEntry }) {
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
+  const { syncNow } = useSyncActions();
   const isOffline = useIsOffline();
   const { markNotificationsRead } = useNotificationActions();
   const notifications = useNotificationStore(state => state.notifications);
@@ -55,6 +57,7 @@ export function NotificationsScreen() {
 
   return (
     <ListScreen
+      onRefresh={syncNow}
       title={t('notifications.title')}
       actions={
         unreadNotifications.length > 0 && (

@@ -7,6 +7,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import type { ItemVersion } from '../../services/vault/vaultTypes';
+import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId, useVaultItem } from '../../store/vaultStore';
 import { ItemHeading } from './ItemHeading';
 import { RestoreVersionSheet } from './RestoreVersionSheet';
@@ -58,13 +59,14 @@ function VersionList({ itemId, onRestore }: VersionListProps) {
 
 export function ItemHistoryScreen({ route }: RootScreenProps<'ItemHistory'>) {
   const { t } = useTranslation();
+  const { syncNow } = useSyncActions();
   const { itemId } = route.params;
   const item = useVaultItem(useOwnVaultId(), itemId);
   // The sheet keeps its version while it closes.
   const [sheet, setSheet] = useState<{ version: ItemVersion; isVisible: boolean } | null>(null);
 
   return (
-    <Screen title={t('navigation.pages.ItemHistory')}>
+    <Screen onRefresh={syncNow} title={t('navigation.pages.ItemHistory')}>
       {item && (
         <Card>
           <ItemHeading

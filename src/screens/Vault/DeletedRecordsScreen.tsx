@@ -58,6 +58,7 @@ function DeletedItemRow({ item, dayCount }: { item: VaultItem; dayCount: number 
 
 export function DeletedRecordsScreen() {
   const { t } = useTranslation();
+  const { syncNow } = useSyncActions();
   const vaultId = useOwnVaultId();
   const isLoading = useIsVaultLoading(vaultId);
   const now = useSyncActions().getServerTime();
@@ -71,6 +72,7 @@ export function DeletedRecordsScreen() {
 
   return (
     <ListScreen
+      onRefresh={syncNow}
       title={t('vault.deleted.title')}
       data={rows}
       keyExtractor={({ item }) => item.id}

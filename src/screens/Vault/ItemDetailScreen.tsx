@@ -6,6 +6,7 @@ import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
 import { getCategoryDefinition } from '../../domain/items/categories';
 import type { VaultItem } from '../../domain/vaultContent';
 import type { RootScreenProps } from '../../navigation/types';
+import { useSyncActions } from '../../store/syncStore';
 import { useVaultItem, useVaultRole } from '../../store/vaultStore';
 import { LinkedDocumentsSection } from '../Documents/links/LinkedDocumentsSection';
 import { ClaimGuideRow } from '../Preparedness/claims/ClaimGuideRow';
@@ -21,6 +22,7 @@ import { getCategoryName } from './text/categoryText';
 export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDetail'>) {
   const { vaultId, itemId } = route.params;
   const { t } = useTranslation();
+  const { syncNow } = useSyncActions();
   const role = useVaultRole(vaultId);
   const context = useDisplayContext(vaultId);
   const isLoading = useIsVaultLoading(vaultId);
@@ -54,6 +56,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
 
   return (
     <Screen
+      onRefresh={syncNow}
       key={itemId}
       title={getCategoryName(t, getCategoryDefinition(item).id)}
       actions={

@@ -56,7 +56,8 @@ export function CameraCapture({ onFinish }: CameraCaptureProps) {
   return (
     <Modal
       visible={isGranted}
-      animationType="fade"
+      // The sheet beneath closes soon after, which iOS ignores while this modal is still animating.
+      animationType="none"
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
