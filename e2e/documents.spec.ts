@@ -1,7 +1,4 @@
-import type { Page } from '@playwright/test';
-
 import { MAX_DOCUMENT_BYTES } from '../src/domain/limits';
-import { AUTO_LOCK_DELAY_MS } from '../src/domain/pinPolicy';
 import { createNewDocument, createTestPdf } from '../testing/documentFactory';
 import { createTestItemContent } from '../testing/itemFactory';
 import {
@@ -13,6 +10,7 @@ import { createTestAccount, type SignedInDevice } from '../testing/server/testDe
 import { addItems, createActiveShare } from '../testing/server/vaultScenarios';
 import { waitUntil } from '../testing/waitUntil';
 import { unlockApp } from './support/appActions';
+import { triggerAutoLock } from './support/autoLock';
 import {
   addFiles,
   createTestFile,
@@ -42,13 +40,6 @@ async function waitForDocuments(device: SignedInDevice, count: number) {
   return [...listDocuments(device)].sort((left, right) =>
     left.payload.file_name.localeCompare(right.payload.file_name),
   );
-}
-
-async function setPageVisibility(page: Page, visibilityState: 'hidden' | 'visible') {
-  await page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
 }
 
 test(
@@ -160,9 +151,7 @@ test('keeps the draft and the chosen file when the app locks behind the picker',
   await page.getByRole('button', { name: 'Attach a document' }).click();
   const fileChooser = await openFileChooser(page);
 
-  await setPageVisibility(page, 'hidden');
-  await page.clock.setSystemTime(Date.now() + AUTO_LOCK_DELAY_MS + 1000);
-  await setPageVisibility(page, 'visible');
+  await triggerAutoLock(page);
   await expect(getButton(page, '7')).toBeVisible();
   await fileChooser.setFiles(createTestFile('Passbook.pdf', createTestPdf()));
   await unlockApp(page);

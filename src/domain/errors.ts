@@ -62,6 +62,10 @@ export const ERROR_CODES = [
   'purchase_refused',
   'purchase_not_found',
   // Backup
+  'backup_unrecognized',
+  'backup_version_unsupported',
+  'backup_phrase_mismatch',
+  'backup_damaged',
   'unknown',
 ] as const;
 

@@ -53,3 +53,8 @@ export interface VaultDocument extends DecryptedRecord {
   item_ids: string[];
   payload: DocumentPayload;
 }
+
+/** What a row or the viewer shows of a document, whether it is in a vault or in a backup. */
+export interface DocumentSummary extends Pick<VaultDocument, 'mime' | 'size_bytes'> {
+  payload: Omit<DocumentPayload, 'content_key' | 'chunk_count'>;
+}

@@ -6,7 +6,7 @@ import { OfflineContext } from '../hooks/useIsOffline';
 import type { DocumentService } from '../services/documents/documentTypes';
 import type { VaultSession } from '../services/session/vaultSession';
 import { VaultSessionContext } from './appContext';
-import { useOpenedDocument } from './documentStore';
+import { useDocumentOpener, useOpenedDocument } from './documentStore';
 
 function createFile() {
   return { uri: 'file:///will.pdf', shareFile: jest.fn(), removeFile: jest.fn() };
@@ -24,7 +24,9 @@ function renderOpenedDocument(
       </VaultSessionContext>
     );
   }
-  return renderHook(() => useOpenedDocument('vault', 'document'), { wrapper: Providers });
+  return renderHook(() => useOpenedDocument(useDocumentOpener('vault', 'document')), {
+    wrapper: Providers,
+  });
 }
 
 it('removes the decrypted file when the viewer closes', async () => {

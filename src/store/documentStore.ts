@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LinkChanges } from '../domain/documents/documentPatch';
@@ -8,6 +8,7 @@ import { useIsOffline } from '../hooks/useIsOffline';
 import type {
   DocumentState,
   OpenedDocument,
+  TransferOptions,
   VaultDocuments,
 } from '../services/documents/documentTypes';
 import { useVaultSession } from './appContext';
@@ -54,9 +55,19 @@ export type OpenState =
   | { status: 'opened'; file: OpenedDocument }
   | { status: 'failed'; error: unknown };
 
-/** Holds the decrypted file while the caller is mounted. Unmounting cancels the download. */
-export function useOpenedDocument(vaultId: string, documentId: string) {
+/** Its identity must be stable: a new one opens the document again. */
+export type DocumentOpener = (options: TransferOptions) => Promise<OpenedDocument>;
+
+export function useDocumentOpener(vaultId: string, documentId: string): DocumentOpener {
   const { documents } = useVaultSession();
+  return useCallback(
+    options => documents.openDocument(vaultId, documentId, options),
+    [documents, vaultId, documentId],
+  );
+}
+
+/** Holds the decrypted file while the caller is mounted. Unmounting cancels the download. */
+export function useOpenedDocument(openFile: DocumentOpener) {
   const [openState, setOpenState] = useState<OpenState>({ status: 'loading', progress: 0 });
   const [attemptCount, setAttemptCount] = useState(0);
   const retryOpen = () => setAttemptCount(count => count + 1);
@@ -68,17 +79,17 @@ export function useOpenedDocument(vaultId: string, documentId: string) {
     const onProgress = (progress: number) => reportState({ status: 'loading', progress });
 
     onProgress(0);
-    const opening = documents.openDocument(vaultId, documentId, { signal, onProgress });
+    const opening = openFile({ signal, onProgress });
     opening.then(
       file => reportState({ status: 'opened', file }),
       (error: unknown) => reportState({ status: 'failed', error }),
     );
     return () => {
       controller.abort();
-      // A rejected `openDocument` removed its own file, and locking removes any other.
+      // A rejected `openFile` removed its own file, and locking removes any other.
       opening.then(file => file.removeFile()).catch(() => undefined);
     };
-  }, [documents, vaultId, documentId, attemptCount]);
+  }, [openFile, attemptCount]);
 
   const isOffline = useIsOffline();
   const [wasOffline, setWasOffline] = useState(isOffline);

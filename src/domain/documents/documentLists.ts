@@ -1,9 +1,9 @@
 import { foldText } from '../text';
-import type { VaultDocument } from '../vaultContent';
+import type { DocumentSummary } from '../vaultContent';
 
 /** Puts wills first, since a family needs them before any other paper. Otherwise keeps the order. */
-export function sortWillFirst(documents: VaultDocument[]): VaultDocument[] {
-  const isWill = (document: VaultDocument) => document.payload.label === 'will';
+export function sortWillFirst<Entry extends DocumentSummary>(documents: Entry[]): Entry[] {
+  const isWill = (document: Entry) => document.payload.label === 'will';
   return [...documents.filter(isWill), ...documents.filter(document => !isWill(document))];
 }
 

@@ -1,81 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-
-import { Button, EmptyState, ProgressBar, Screen, Text } from '../../components';
-import { isRetryableError } from '../../domain/errors';
-import type { VaultDocument } from '../../domain/vaultContent';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
-import { useOpenedDocument, useVaultDocument } from '../../store/documentStore';
+import { useDocumentOpener, useVaultDocument } from '../../store/documentStore';
 import { UnavailableDocument } from './components/UnavailableDocument';
-import { OpenedDocumentView } from './viewer/OpenedDocumentView';
-import { PageSkeleton } from './viewer/PageSkeleton';
+import { DocumentViewer } from './viewer/DocumentViewer';
 
 /** When access ends, the document leaves the store and unmounting removes its decrypted file. */
 export function DocumentViewerScreen({ route }: RootScreenProps<'DocumentViewer'>) {
   const { vaultId, documentId } = route.params;
   const document = useVaultDocument(vaultId, documentId);
+  const openFile = useDocumentOpener(vaultId, documentId);
   return document ? (
-    <DocumentViewer key={document.id} document={document} />
+    <DocumentViewer key={document.id} document={document} openFile={openFile} />
   ) : (
     <UnavailableDocument vaultId={vaultId} />
   );
-}
-
-function DocumentViewer({ document }: { document: VaultDocument }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOffline = useIsOffline();
-  const { openState, retryOpen } = useOpenedDocument(document.vault_id, document.id);
-  const title = document.payload.file_name;
-
-  switch (openState.status) {
-    case 'opened':
-      return <OpenedDocumentView document={document} file={openState.file} />;
-
-    case 'loading':
-      return (
-        <Screen
-          title={title}
-          leading="close"
-          body="fixed"
-          footer={
-            <>
-              <Text variant="label" isTabular>
-                {t('documents.viewer.opening', { percent: Math.round(openState.progress * 100) })}
-              </Text>
-              <ProgressBar value={openState.progress} label={t('documents.viewer.progressLabel')} />
-              <Button
-                variant="text"
-                label={t('common.cancel')}
-                onPress={() => navigation.goBack()}
-              />
-            </>
-          }
-        >
-          <PageSkeleton />
-        </Screen>
-      );
-
-    case 'failed': {
-      const isInterrupted = isOffline && isRetryableError(openState.error);
-      return (
-        <Screen title={title} leading="close">
-          <EmptyState
-            illustration="documents"
-            title={t(
-              isInterrupted ? 'documents.viewer.interruptedTitle' : 'documents.viewer.failedTitle',
-            )}
-            message={
-              isInterrupted
-                ? t('documents.viewer.interruptedMessage')
-                : getErrorMessage(t, openState.error)
-            }
-            action={{ label: t('common.retry'), icon: 'refresh', onPress: retryOpen }}
-          />
-        </Screen>
-      );
-    }
-  }
 }

@@ -1,22 +1,15 @@
 import { type ChunkCipher, createChunkCipher } from '../../crypto/chunkCipher';
 import { listChunkBatches } from '../../domain/documents/chunkLayout';
-import { getExportFileName } from '../../domain/documents/fileNames';
 import { AppError } from '../../domain/errors';
 import { downloadDocumentChunkOperation } from '../../domain/operations/documentOperations';
 import type { VaultDocument } from '../../domain/vaultContent';
 import type { Bytes } from '../../platform/types';
 import { assertSessionOpen, type DocumentContext } from './documentContext';
 import type { OpenedDocument, TransferOptions } from './documentTypes';
+import { assertNotAborted, createOpenedDocument } from './openedDocument';
 
 interface ReadOptions extends TransferOptions {
   shouldKeepOffline: boolean;
-}
-
-function assertTransferActive(context: DocumentContext, { signal }: TransferOptions): void {
-  assertSessionOpen(context);
-  if (signal?.aborted) {
-    throw new AppError('cancelled', 'The transfer was aborted');
-  }
 }
 
 /** Resolves to null if the device's copy of the chunk is missing or damaged. */
@@ -70,7 +63,8 @@ export async function readChunks(
     );
     // Downloads run one at a time, so that each meets its timeout on a slow connection.
     for (const [batchIndex, chunkIndex] of batch.entries()) {
-      assertTransferActive(context, options);
+      assertSessionOpen(context);
+      assertNotAborted(options.signal);
       await onChunk(
         storedChunks[batchIndex] ??
           (await downloadChunk(context, document, cipher, chunkIndex, options)),
@@ -80,22 +74,16 @@ export async function readChunks(
   }
 }
 
-/** Leaves no plaintext behind when it rejects. The chunks that it kept let the next call resume. */
-export async function decryptToTemporaryFile(
+/** When it rejects, the chunks that it kept let the next call resume. */
+export function decryptToTemporaryFile(
   context: DocumentContext,
   document: VaultDocument,
   options: TransferOptions,
 ): Promise<OpenedDocument> {
-  const fileName = getExportFileName(document.payload.file_name, document.mime);
-  const file = await context.dependencies.temporaryFiles.createFile(fileName, document.mime);
-  try {
-    const readOptions = { ...options, shouldKeepOffline: true };
-    await readChunks(context, document, plaintext => file.appendBytes(plaintext), readOptions);
-    const uri = await file.finishFile();
-    assertTransferActive(context, options);
-    return { uri, shareFile: () => file.shareFile(), removeFile: () => file.removeFile() };
-  } catch (error) {
-    await file.removeFile();
-    throw error;
-  }
+  return createOpenedDocument(
+    context,
+    document,
+    onChunk => readChunks(context, document, onChunk, { ...options, shouldKeepOffline: true }),
+    options,
+  );
 }

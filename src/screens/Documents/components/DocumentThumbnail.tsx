@@ -1,12 +1,12 @@
 import { Image, StyleSheet } from 'react-native';
 
 import { IconTile } from '../../../components';
-import type { VaultDocument } from '../../../domain/vaultContent';
+import type { DocumentSummary } from '../../../domain/vaultContent';
 import { type AppTheme, useThemedStyles } from '../../../theme';
 import { LABEL_APPEARANCES } from './documentAppearance';
 
 interface DocumentThumbnailProps {
-  document: VaultDocument;
+  document: DocumentSummary;
   size?: number;
 }
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { IconName } from '../../../components';
 import { formatFileSize } from '../../../domain/documents/fileSize';
-import type { DocumentLabel, VaultDocument } from '../../../domain/vaultContent';
+import type { DocumentLabel, DocumentSummary } from '../../../domain/vaultContent';
 import type { Tone } from '../../../theme';
 
 export const LABEL_APPEARANCES: Record<DocumentLabel, { icon: IconName; tone: Tone }> = {
@@ -15,7 +15,7 @@ export const LABEL_APPEARANCES: Record<DocumentLabel, { icon: IconName; tone: To
 };
 
 /** For example `PDF · 2.1 MB`. */
-export function formatFileSummary(t: TFunction, { mime, size_bytes }: VaultDocument): string {
+export function formatFileSummary(t: TFunction, { mime, size_bytes }: DocumentSummary): string {
   const format = t(mime === 'application/pdf' ? 'documents.format.pdf' : 'documents.format.photo');
   return `${format} · ${formatFileSize(size_bytes)}`;
 }

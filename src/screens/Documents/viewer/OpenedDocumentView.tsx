@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, ErrorNotice, IconButton, Screen } from '../../../components';
-import type { VaultDocument } from '../../../domain/vaultContent';
+import type { DocumentSummary } from '../../../domain/vaultContent';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { OpenedDocument } from '../../../services/documents/documentTypes';
 import { useDependencies } from '../../../store/appContext';
@@ -16,7 +16,7 @@ import { MIN_ZOOM } from './zoomLevels';
 const ZoomableImage = lazy(() => import('./ZoomableImage'));
 
 interface OpenedDocumentViewProps {
-  document: VaultDocument;
+  document: DocumentSummary;
   file: OpenedDocument;
 }
 

@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+import { AUTO_LOCK_DELAY_MS } from '../../src/domain/pinPolicy';
+
+async function setPageVisibility(page: Page, visibilityState: 'hidden' | 'visible') {
+  await page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+/** Keeps the page in the background for long enough that the app locks. */
+export async function triggerAutoLock(page: Page): Promise<void> {
+  await setPageVisibility(page, 'hidden');
+  await page.clock.setSystemTime(Date.now() + AUTO_LOCK_DELAY_MS + 1000);
+  await setPageVisibility(page, 'visible');
+}

@@ -1,0 +1,104 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  CardGroup,
+  EmptyState,
+  ErrorNotice,
+  ListRow,
+  Screen,
+  showToast,
+} from '../../components';
+import { formatFileSize } from '../../domain/documents/fileSize';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import type { RootScreenProps } from '../../navigation/types';
+import type { ExportedBackup } from '../../services/backup/exportBackup';
+import { useBackupExport } from '../../store/backupStore';
+import { formatContentCounts } from './components/contentCounts';
+import { OmissionNotices } from './components/OmissionNotices';
+import { ProgressScreen } from './components/ProgressScreen';
+
+export function BackupExportScreen({ navigation }: RootScreenProps<'BackupExport'>) {
+  const { t } = useTranslation();
+  const { state, start } = useBackupExport();
+  const title = t('navigation.pages.BackupExport');
+  useEffect(start, [start]);
+
+  switch (state.status) {
+    case 'done':
+      return <ExportResult title={title} backup={state.result} onRetry={start} />;
+
+    case 'failed':
+      return (
+        <Screen title={title}>
+          <EmptyState
+            illustration="trunk"
+            title={t('backup.export.failed')}
+            message={getErrorMessage(t, state.error)}
+            action={{ label: t('common.retry'), icon: 'refresh', onPress: start }}
+          />
+        </Screen>
+      );
+
+    default:
+      return (
+        <ProgressScreen
+          title={title}
+          heading={t('backup.export.running')}
+          percent={state.status === 'running' ? state.percent : 0}
+          onCancel={() => navigation.goBack()}
+        />
+      );
+  }
+}
+
+interface ExportResultProps {
+  title: string;
+  backup: ExportedBackup;
+  onRetry: () => void;
+}
+
+function ExportResult({ title, backup, onRetry }: ExportResultProps) {
+  const { t } = useTranslation();
+  const isComplete = backup.omissions.length === 0;
+  const counts = formatContentCounts(t, backup.itemCount, backup.documentCount);
+  const share = useAsyncAction(async () => {
+    if ((await backup.file.shareFile()) === 'shared') {
+      showToast(t('backup.export.shared'));
+    }
+  });
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <ErrorNotice message={share.errorMessage} />
+          {!isComplete && <Button variant="tonal" label={t('common.retry')} onPress={onRetry} />}
+          <Button
+            icon="tray-arrow-down"
+            label={t(isComplete ? 'backup.export.save' : 'backup.export.saveIncomplete')}
+            isBusy={share.isBusy}
+            onPress={() => share.run()}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        illustration={isComplete ? 'shield' : 'search'}
+        title={t(isComplete ? 'backup.export.ready' : 'backup.export.incomplete')}
+        message={t(isComplete ? 'backup.export.readyMessage' : 'backup.export.incompleteMessage')}
+      />
+      <OmissionNotices omissions={backup.omissions} isSynced={backup.isSynced} />
+      <CardGroup>
+        <ListRow
+          icon="file-lock-outline"
+          title={backup.fileName}
+          subtitle={`${counts} · ${formatFileSize(backup.sizeBytes)}`}
+        />
+      </CardGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Notice, Screen, Skeleton, SkeletonList } from '../../components';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import type { OpenedBackup } from '../../services/backup/readBackup';
+import type { RestorePlan } from '../../services/backup/restorePlan';
+import { useRestore, useRestorePlan } from '../../store/backupStore';
+import { radii } from '../../theme';
+import { BackupFileGate } from './components/BackupFileGate';
+import { formatContentCounts } from './components/contentCounts';
+import { ProgressScreen } from './components/ProgressScreen';
+import { RestorePreview } from './components/RestorePreview';
+
+export function BackupRestoreScreen() {
+  return <BackupFileGate>{backup => <RestoreSteps backup={backup} />}</BackupFileGate>;
+}
+
+function RestoreSteps({ backup }: { backup: OpenedBackup }) {
+  const { t } = useTranslation();
+  const { state, start, cancel } = useRestore(backup);
+  const title = t('navigation.pages.BackupRestore');
+
+  if (state.status === 'running') {
+    const heading = t('backup.restore.running');
+    return (
+      <ProgressScreen title={title} heading={heading} percent={state.percent} onCancel={cancel} />
+    );
+  }
+  if (state.status === 'done' && state.result.limit === null) {
+    return <RestoreResult title={title} plan={state.result} />;
+  }
+  if (state.status === 'failed' || state.status === 'cancelled') {
+    const cause = state.status === 'failed' ? `${getErrorMessage(t, state.error)} ` : '';
+    return (
+      <Screen title={title}>
+        <EmptyState
+          illustration="trunk"
+          title={t('backup.restore.stopped')}
+          message={cause + t('backup.restore.stoppedMessage')}
+          action={{ label: t('common.continue'), onPress: start }}
+        />
+      </Screen>
+    );
+  }
+  return <PlanStep title={title} backup={backup} onConfirm={start} />;
+}
+
+interface PlanStepProps {
+  title: string;
+  backup: OpenedBackup;
+  onConfirm: () => void;
+}
+
+function PlanStep({ title, backup, onConfirm }: PlanStepProps) {
+  const { t } = useTranslation();
+  const { state, start } = useRestorePlan(backup);
+  // The user may return from Plan or from Recently deleted, which changes the result.
+  useFocusEffect(start);
+
+  switch (state.status) {
+    case 'done':
+      return <RestorePreview title={title} plan={state.result} onConfirm={onConfirm} />;
+
+    case 'failed':
+      return (
+        <Screen title={title}>
+          <EmptyState
+            illustration="trunk"
+            title={t('backup.restore.planFailed')}
+            message={`${getErrorMessage(t, state.error)} ${t('backup.restore.stillReadable')}`}
+            action={{ label: t('common.retry'), icon: 'refresh', onPress: start }}
+          />
+        </Screen>
+      );
+
+    default:
+      return (
+        <Screen title={title}>
+          <Skeleton height={150} radius={radii.sheet} />
+          <SkeletonList rowCount={2} />
+        </Screen>
+      );
+  }
+}
+
+function RestoreResult({ title, plan }: { title: string; plan: RestorePlan }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          label={t('backup.restore.openVault')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Vault' })}
+        />
+      }
+    >
+      <EmptyState
+        illustration="shield"
+        title={t('backup.restore.done')}
+        message={formatContentCounts(t, plan.newItems.length, plan.newDocuments.length)}
+      />
+      {plan.newDocuments.length > 0 && (
+        <Notice icon="cloud-upload-outline" message={t('backup.restore.uploading')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import type { TFunction } from 'i18next';
+
+/** For example `13 records · 4 documents`. */
+export function formatContentCounts(t: TFunction, itemCount: number, documentCount: number) {
+  return [
+    t('backup.recordCount', { count: itemCount }),
+    t('backup.documentCount', { count: documentCount }),
+  ].join(' · ');
+}
