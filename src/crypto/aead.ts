@@ -84,14 +84,23 @@ export function decryptBytes(
   return decryptDetached(crypto, key, { nonce, ciphertext }, associatedData);
 }
 
-export async function encryptJson(
+export async function encryptText(
+  crypto: CryptoProvider,
+  key: SymmetricKey,
+  text: string,
+  associatedData: AssociatedData,
+): Promise<Base64> {
+  const plaintext = crypto.encodeUtf8(text);
+  return crypto.encodeBase64(await encryptBytes(crypto, key, plaintext, associatedData));
+}
+
+export function encryptJson(
   crypto: CryptoProvider,
   key: SymmetricKey,
   value: unknown,
   associatedData: AssociatedData,
 ): Promise<Base64> {
-  const plaintext = crypto.encodeUtf8(JSON.stringify(value));
-  return crypto.encodeBase64(await encryptBytes(crypto, key, plaintext, associatedData));
+  return encryptText(crypto, key, JSON.stringify(value), associatedData);
 }
 
 export async function decryptJson(

@@ -1,9 +1,10 @@
 import type * as z from 'zod';
 
 import type { ServiceDependencies } from '../../appDependencies';
-import { decryptJson, encryptJson } from '../../crypto/aead';
+import { decryptJson, encryptText } from '../../crypto/aead';
 import { AppError, getErrorCode } from '../../domain/errors';
 import { assertSessionOpen, type EncryptedStorage, type UnlockedAccount } from './sessionContext';
+import { serializeStoredJson } from './storedJson';
 
 /** Android cannot read back a stored value above about 2 MB. */
 const MAX_STORED_VALUE_LENGTH = 1_000_000;
@@ -29,7 +30,8 @@ export function createEncryptedStorage(
   const keyPrefix = getAccountStoragePrefix(userId);
 
   async function encryptEntry(name: string, value: unknown): Promise<[string, string]> {
-    const envelope = await encryptJson(crypto, keys.cacheKey, value, ['cache', userId, name]);
+    const json = serializeStoredJson(value);
+    const envelope = await encryptText(crypto, keys.cacheKey, json, ['cache', userId, name]);
     if (envelope.length > MAX_STORED_VALUE_LENGTH) {
       throw new AppError('storage_failed', `Value ${name} has ${envelope.length} characters`);
     }
