@@ -3,6 +3,7 @@ import type { Persistence } from 'firebase/auth';
 import { version } from '../package.json';
 import { createFirebaseApi } from '../src/api/firebaseApi';
 import type { AppDependencies } from '../src/appDependencies';
+import type { Connectivity } from '../src/platform/types';
 import { devStoreClient } from './billing/fakeStoreClient';
 import type { LocalEnvironment } from './localEnvironment';
 import { fakeReviewPrompt } from './rating/FakeReviewPrompt';
@@ -11,10 +12,12 @@ import { fakeReviewPrompt } from './rating/FakeReviewPrompt';
 export function createDevServices(
   environment: LocalEnvironment,
   persistence: Persistence,
+  connectivity: Connectivity,
 ): Pick<AppDependencies, 'config' | 'api' | 'storeClient' | 'reviewPrompt'> {
   const api = createFirebaseApi({
     config: environment.firebaseConfig,
     persistence,
+    connectivity,
     emulators: environment,
   });
   return {

@@ -92,6 +92,15 @@ test(
   },
 );
 
+test('stores no Firebase session in the browser', async ({ server, openUnlockedPage }) => {
+  const page = await openUnlockedPage(await createTestAccount(server));
+  await expect(page.getByText(EMPTY_VAULT)).toBeVisible();
+
+  const storageState = await page.context().storageState({ indexedDB: true });
+
+  expect(JSON.stringify(storageState)).not.toContain('firebase:authUser');
+});
+
 test('replaces a forgotten PIN with a code and the phrase', async ({ server, openLockedPage }) => {
   const { owner } = await setUpOwner(server);
   const page = await openLockedPage(owner);

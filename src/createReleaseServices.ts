@@ -4,6 +4,7 @@ import { version } from '../package.json';
 import { createFirebaseApi } from './api/firebaseApi';
 import { parseFirebaseConfig } from './api/firebaseConfig';
 import type { AppDependencies } from './appDependencies';
+import type { Connectivity } from './platform/types';
 
 /** The settings of `.env.example`. */
 export interface ReleaseSettings {
@@ -19,8 +20,13 @@ export interface ReleaseSettings {
 export function createReleaseServices(
   settings: ReleaseSettings,
   persistence: Persistence,
+  connectivity: Connectivity,
 ): Pick<AppDependencies, 'config' | 'api' | 'storeClient'> {
-  const api = createFirebaseApi({ config: parseFirebaseConfig(settings), persistence });
+  const api = createFirebaseApi({
+    config: parseFirebaseConfig(settings),
+    persistence,
+    connectivity,
+  });
   return {
     config: {
       appVersion: version,

@@ -1,10 +1,17 @@
-import { indexedDBLocalPersistence } from 'firebase/auth';
+import { inMemoryPersistence } from 'firebase/auth';
 
 import { createReleaseServices, type ReleaseSettings } from '../src/createReleaseServices';
 import { createWebPlatform } from '../src/platform/web/createWebPlatform';
 import { renderApp } from './renderApp';
 
+const platform = createWebPlatform();
+
+// A stored session would let a copy of the browser's profile call the server without the PIN.
 renderApp({
-  ...createWebPlatform(),
-  ...createReleaseServices(import.meta.env as ReleaseSettings, indexedDBLocalPersistence),
+  ...platform,
+  ...createReleaseServices(
+    import.meta.env as ReleaseSettings,
+    inMemoryPersistence,
+    platform.connectivity,
+  ),
 });

@@ -1,4 +1,4 @@
-import { indexedDBLocalPersistence } from 'firebase/auth';
+import { inMemoryPersistence } from 'firebase/auth';
 
 import { createWebPlatform } from '../../src/platform/web/createWebPlatform';
 import { renderApp } from '../../web/renderApp';
@@ -24,7 +24,10 @@ async function startApp(): Promise<void> {
     await platform.storage.setMany(await window.takeInitialStorage());
   }
   renderApp(
-    { ...platform, ...createDevServices(LOCAL_ENVIRONMENT, indexedDBLocalPersistence) },
+    {
+      ...platform,
+      ...createDevServices(LOCAL_ENVIRONMENT, inMemoryPersistence, platform.connectivity),
+    },
     <>
       {SHOWS_DEV_CONTROLS && <DevControls environment={LOCAL_ENVIRONMENT} />}
       <FakeReviewPrompt />

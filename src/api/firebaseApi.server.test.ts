@@ -12,6 +12,7 @@ import { setLogLevel } from 'firebase/firestore';
 import { fetchSignInCode } from '../../dev/inbox/inboxClient';
 import { getTestEnvironment } from '../../dev/nodeEnvironment';
 import { writeNotifications } from '../../functions/src/notifications/writeNotifications';
+import { createManualConnectivity } from '../../testing/fakes/deviceState';
 import { createAccountRecord, createTestEmail } from '../../testing/server/accountRecord';
 import { setUpTestServer } from '../../testing/server/testServer';
 import { waitUntil } from '../../testing/waitUntil';
@@ -33,20 +34,22 @@ afterEach(() => Promise.all(getApps().map(deleteApp)));
 
 function createClient() {
   const appName = randomUUID();
+  const connectivity = createManualConnectivity();
   const api = createFirebaseApi({
     config: environment.firebaseConfig,
     persistence: inMemoryPersistence,
+    connectivity,
     emulators: environment,
     appName,
   });
-  return { api, auth: getAuth(getApp(appName)) };
+  return { api, connectivity, auth: getAuth(getApp(appName)) };
 }
 
 async function createSignedInClient() {
-  const { api } = createClient();
+  const { api, connectivity } = createClient();
   const user = await createAccountRecord(server);
   await api.signInWithToken(await server.dependencies.auth.createCustomToken(user.id));
-  return { api, user };
+  return { api, connectivity, user };
 }
 
 test('a code that arrives over SMTP verifies the address', async () => {
@@ -64,6 +67,7 @@ test('a client without an app name starts signed out', async () => {
   const api = createFirebaseApi({
     config: environment.firebaseConfig,
     persistence: inMemoryPersistence,
+    connectivity: createManualConnectivity(),
     emulators: environment,
   });
 
@@ -121,6 +125,18 @@ test('a change of the sync signal reaches its listener', async () => {
   await server.collections.syncSignals.doc(user.id).set({ sequence: 1 });
 
   await expect(waitUntil(() => listener.mock.calls.length === 2)).resolves.toBe(true);
+});
+
+test('a listener that was attached offline starts when the connection returns', async () => {
+  const { api, connectivity, user } = await createSignedInClient();
+  await api.markNotificationsRead([]);
+  connectivity.setOnline(false);
+  const listener = jest.fn();
+  server.addCleanup(api.subscribeToSyncSignal(user.id, listener));
+
+  connectivity.setOnline(true);
+
+  await expect(waitUntil(() => listener.mock.calls.length > 0)).resolves.toBe(true);
 });
 
 test('a notification that is marked as read reaches its listener as read', async () => {

@@ -9,6 +9,7 @@ import {
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
 import { convertToJsonValue, FUNCTIONS_REGION } from '../domain/operations/transport';
+import type { Connectivity } from '../platform/types';
 import type { EmulatorAddresses, FirebaseConfig } from './firebaseConfig';
 import type { FirestoreApi } from './firestoreApi';
 import { runRequest } from './runRequest';
@@ -19,13 +20,14 @@ export interface FirebaseApiOptions {
   config: FirebaseConfig;
   /** Where the session is kept between launches. */
   persistence: Persistence;
+  connectivity: Connectivity;
   emulators?: EmulatorAddresses;
   /** Distinguishes several clients in one process. */
   appName?: string;
 }
 
 export function createFirebaseApi(options: FirebaseApiOptions): ServerApi {
-  const { config, persistence, emulators, appName } = options;
+  const { config, persistence, connectivity, emulators, appName } = options;
   const app = initializeApp(config, appName);
   const auth = initializeAuth(app, { persistence });
   const functions = getFunctions(app, FUNCTIONS_REGION);
@@ -39,7 +41,7 @@ export function createFirebaseApi(options: FirebaseApiOptions): ServerApi {
   let firestoreApi: FirestoreApi | undefined;
   async function loadFirestoreApi(): Promise<FirestoreApi> {
     const { createFirestoreApi } = await import('./firestoreApi');
-    firestoreApi ??= createFirestoreApi(app, emulators);
+    firestoreApi ??= createFirestoreApi(app, connectivity, emulators);
     return firestoreApi;
   }
 

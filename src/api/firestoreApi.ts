@@ -2,7 +2,9 @@ import type { FirebaseApp } from 'firebase/app';
 import {
   collection,
   connectFirestoreEmulator,
+  disableNetwork,
   doc,
+  enableNetwork,
   getFirestore,
   limit,
   onSnapshot,
@@ -14,6 +16,7 @@ import {
 } from 'firebase/firestore';
 
 import type { NotificationRecord } from '../domain/accountRecords';
+import type { Connectivity } from '../platform/types';
 import type { EmulatorAddresses } from './firebaseConfig';
 import { MAX_NOTIFICATION_COUNT } from './serverApi';
 import type { Observer } from './subscribeWithRetry';
@@ -24,11 +27,22 @@ const LISTENER_OPTIONS = { includeMetadataChanges: true };
 export type FirestoreApi = ReturnType<typeof createFirestoreApi>;
 
 /** Listeners skip snapshots from the cache, which is empty or stale while offline. */
-export function createFirestoreApi(app: FirebaseApp, emulators?: EmulatorAddresses) {
+export function createFirestoreApi(
+  app: FirebaseApp,
+  connectivity: Connectivity,
+  emulators?: EmulatorAddresses,
+) {
   const firestore = getFirestore(app);
   if (emulators !== undefined) {
     connectFirestoreEmulator(firestore, emulators.host, emulators.ports.firestore);
   }
+
+  // In a browser, each failed connection makes the SDK request an image from www.google.com.
+  function updateNetwork(isOnline: boolean): void {
+    void (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
+  }
+  updateNetwork(connectivity.isOnline());
+  connectivity.subscribe(updateNetwork);
 
   return {
     updateDisplayName(userId: string, displayName: string) {
