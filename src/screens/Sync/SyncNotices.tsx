@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components';
+import { useDamagedChanges } from '../../store/damagedChangeStore';
 import { useSyncActions, useSyncStore } from '../../store/syncStore';
 import { useVaultStore } from '../../store/vaultStore';
 
@@ -21,6 +22,22 @@ function FailedMutationsNotice() {
       title={t('sync.notice.failedTitle', { count })}
       message={t('sync.notice.failedMessage')}
       onPress={() => navigation.navigate('FailedMutations')}
+    />
+  );
+}
+
+function DamagedChangesNotice() {
+  const { t } = useTranslation();
+  const { count, acknowledgeChanges } = useDamagedChanges();
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="error"
+      title={t('sync.notice.damagedTitle', { count })}
+      message={t('sync.notice.damagedMessage')}
+      action={{ label: t('common.close'), onPress: acknowledgeChanges }}
     />
   );
 }
@@ -52,6 +69,7 @@ function SyncFailureNotice() {
 export function SyncNotices() {
   return (
     <>
+      <DamagedChangesNotice />
       <FailedMutationsNotice />
       <SyncFailureNotice />
     </>

@@ -28,7 +28,11 @@ const mutation = {
 } as const;
 const refusal = { ...mutation, cause: 'refusal', errorCode: 'permission_denied' } as const;
 
-function renderInSession(element: ReactElement, syncState: Partial<SyncState> = {}) {
+function renderInSession(
+  element: ReactElement,
+  syncState: Partial<SyncState> = {},
+  damagedCount = 0,
+) {
   const vault = {
     state: createStore<VaultState>(() => ({
       vaults: { [item.vault_id]: { items: [item], deletedItems: [], unreadableItems: [] } },
@@ -50,7 +54,8 @@ function renderInSession(element: ReactElement, syncState: Partial<SyncState> = 
     })),
   };
   const context: Partial<SessionContext> = { userId: item.vault_id };
-  renderWithProviders(element, { session: { context, vault, sync } });
+  const damagedChanges = { state: createStore(() => ({ count: damagedCount })) };
+  renderWithProviders(element, { session: { context, vault, sync, damagedChanges } });
   return vault;
 }
 
@@ -120,4 +125,10 @@ it('fetches the history again on Retry', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('Added this record')).toBeOnTheScreen();
+});
+
+it('says that a damaged change was lost', () => {
+  renderInSession(<SyncNotices />, {}, 1);
+
+  expect(screen.getByText('A recent change was lost')).toBeOnTheScreen();
 });

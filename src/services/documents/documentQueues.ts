@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { documentPatchSchema } from '../../domain/documents/documentPatch';
 import { documentPayloadSchema } from '../../domain/documents/documentPayload';
 import { ERROR_CODES } from '../../domain/errors';
+import { CHANGE_QUEUE_NAMES } from '../session/damagedChanges';
 import { openPersistentQueue, type PersistentQueue } from '../session/persistentQueue';
 import type { EncryptedStorage } from '../session/sessionContext';
 
@@ -49,8 +50,8 @@ export interface DocumentQueues {
 
 export async function openDocumentQueues(storage: EncryptedStorage): Promise<DocumentQueues> {
   const [uploads, changes] = await Promise.all([
-    openPersistentQueue(storage, 'document_uploads', queuedUploadSchema),
-    openPersistentQueue(storage, 'document_changes', queuedChangeSchema),
+    openPersistentQueue(storage, CHANGE_QUEUE_NAMES.documentUploads, queuedUploadSchema),
+    openPersistentQueue(storage, CHANGE_QUEUE_NAMES.documentChanges, queuedChangeSchema),
   ]);
   return { uploads, changes };
 }

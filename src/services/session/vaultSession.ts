@@ -19,6 +19,7 @@ import { createSyncService } from '../sync/syncService';
 import type { PrivateStateService, SyncService } from '../sync/syncTypes';
 import { createVaultService } from '../vault/vaultService';
 import type { VaultService } from '../vault/vaultTypes';
+import { createDamagedChangeService, type DamagedChangeService } from './damagedChanges';
 import { createEncryptedStorage } from './encryptedStorage';
 import type { SessionContext, UnlockedAccount } from './sessionContext';
 
@@ -32,6 +33,7 @@ export interface VaultSession {
   sharing: SharingService;
   documents: DocumentService;
   notifications: NotificationService;
+  damagedChanges: DamagedChangeService;
   billing: BillingService;
   ratingPrompt: RatingPromptService;
   /** Ends timers, listeners and storage writes. */
@@ -39,9 +41,10 @@ export interface VaultSession {
 }
 
 async function startServices(context: SessionContext): Promise<Omit<VaultSession, 'close'>> {
-  const [sync, replica] = await Promise.all([
+  const [sync, replica, damagedChanges] = await Promise.all([
     createSyncService(context),
     createReplicaService(context),
+    createDamagedChangeService(context.encryptedStorage),
   ]);
   const { requestSync } = sync;
   const privateState = await createPrivateStateService(context, requestSync);
@@ -56,6 +59,7 @@ async function startServices(context: SessionContext): Promise<Omit<VaultSession
   return {
     context,
     ...services,
+    damagedChanges,
     billing: createBillingService(context.dependencies.api, context.dependencies.storeClient),
     ratingPrompt: connectRatingPrompt(context, services),
   };

@@ -1,6 +1,7 @@
 import { pickPayloadKeys } from '../../domain/itemChanges';
 import type { Unsubscribe } from '../../platform/types';
 import type { ObservableState } from '../observableState';
+import { CHANGE_QUEUE_NAMES } from '../session/damagedChanges';
 import { createMutex } from '../session/mutex';
 import { openPersistentQueue } from '../session/persistentQueue';
 import type { EncryptedStorage } from '../session/sessionContext';
@@ -44,7 +45,11 @@ function isRedacted({ status }: QueuedMutation): boolean {
 export async function openMutationQueue(
   encryptedStorage: EncryptedStorage,
 ): Promise<MutationQueue> {
-  const queue = await openPersistentQueue(encryptedStorage, 'item_queue', queuedMutationSchema);
+  const queue = await openPersistentQueue(
+    encryptedStorage,
+    CHANGE_QUEUE_NAMES.items,
+    queuedMutationSchema,
+  );
   const { runExclusive } = createMutex();
   const outcomeListeners = new Set<(outcome: MutationOutcome) => void>();
   /** `<item_id>:<base_version>` of each save from this session that the server has applied. */
