@@ -11,7 +11,7 @@ import { advanceAccountClockOperation } from './accountScenarioOperations';
  * Makes `day_count` days pass for the caller alone, by moving the account's times back: first use,
  * the last rating prompt, the plan's end and the wait of each emergency request.
  */
-export const advanceAccountClockHandler = defineHandler(
+export const advanceAccountClock = defineHandler(
   advanceAccountClockOperation,
   (context, { day_count }) => {
     const { firestore, caller } = context;

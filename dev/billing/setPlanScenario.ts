@@ -26,16 +26,13 @@ function createScenarios(now: Timestamp): Record<PlanScenario, PlanFields> {
   };
 }
 
-export const setPlanScenarioHandler = defineHandler(
-  setPlanScenarioOperation,
-  (context, { scenario }) => {
-    const { firestore, caller } = context;
-    const entitlement = { ...createScenarios(context.getTime())[scenario], user_id: caller.id };
-    return firestore.runTransaction(transaction => {
-      transaction.set(getCollections(firestore).entitlements.doc(caller.id), entitlement);
-      transaction.delete(getTrialMarkerReference(context));
-      writeSyncSignals(firestore, transaction, [caller.id]);
-      return Promise.resolve(null);
-    });
-  },
-);
+export const setPlanScenario = defineHandler(setPlanScenarioOperation, (context, { scenario }) => {
+  const { firestore, caller } = context;
+  const entitlement = { ...createScenarios(context.getTime())[scenario], user_id: caller.id };
+  return firestore.runTransaction(transaction => {
+    transaction.set(getCollections(firestore).entitlements.doc(caller.id), entitlement);
+    transaction.delete(getTrialMarkerReference(context));
+    writeSyncSignals(firestore, transaction, [caller.id]);
+    return Promise.resolve(null);
+  });
+});

@@ -8,9 +8,9 @@ import { renewSession } from './account/renewSession';
 import { requestSignInCode } from './account/requestSignInCode';
 import { signIn } from './account/signIn';
 import { verifySignInCode } from './account/verifySignInCode';
-import { getBillingStatusHandler } from './billing/getBillingStatus';
-import { startTrialHandler } from './billing/startTrial';
-import { verifyPurchaseHandler } from './billing/verifyPurchase';
+import { getBillingStatus } from './billing/getBillingStatus';
+import { startTrial } from './billing/startTrial';
+import { verifyPurchase } from './billing/verifyPurchase';
 import type { OperationHandler } from './defineHandler';
 import { beginDocumentUpload } from './documents/beginDocumentUpload';
 import { cancelDocumentUpload } from './documents/cancelDocumentUpload';
@@ -20,23 +20,23 @@ import { downloadDocumentChunk } from './documents/downloadDocumentChunk';
 import { restoreDocument } from './documents/restoreDocument';
 import { updateDocument } from './documents/updateDocument';
 import { uploadDocumentChunk } from './documents/uploadDocumentChunk';
-import { claimRatingPromptHandler } from './rating/claimRatingPrompt';
-import { releaseRatingPromptHandler } from './rating/releaseRatingPrompt';
-import { acceptInvitationHandler } from './sharing/acceptInvitation';
-import { approveEmergencyAccessHandler } from './sharing/approveEmergencyAccess';
-import { closeEmergencyAccessHandler } from './sharing/closeEmergencyAccess';
-import { createShareHandler } from './sharing/createShare';
-import { declineInvitationHandler } from './sharing/declineInvitation';
-import { deliverGrantsHandler } from './sharing/deliverGrants';
-import { getShareEventsHandler } from './sharing/getShareEvents';
-import { leaveShareHandler } from './sharing/leaveShare';
-import { renewShareHandler } from './sharing/renewShare';
-import { replaceSharePolicyHandler } from './sharing/replaceSharePolicy';
-import { requestEmergencyAccessHandler } from './sharing/requestEmergencyAccess';
-import { resendInvitationHandler } from './sharing/resendInvitation';
-import { revokeShareHandler } from './sharing/revokeShare';
-import { rotateKeysHandler } from './sharing/rotateKeys';
-import { updateShareHandler } from './sharing/updateShare';
+import { claimRatingPrompt } from './rating/claimRatingPrompt';
+import { releaseRatingPrompt } from './rating/releaseRatingPrompt';
+import { acceptInvitation } from './sharing/acceptInvitation';
+import { approveEmergencyAccess } from './sharing/approveEmergencyAccess';
+import { closeEmergencyAccess } from './sharing/closeEmergencyAccess';
+import { createShare } from './sharing/createShare';
+import { declineInvitation } from './sharing/declineInvitation';
+import { deliverGrants } from './sharing/deliverGrants';
+import { getShareEvents } from './sharing/getShareEvents';
+import { leaveShare } from './sharing/leaveShare';
+import { renewShare } from './sharing/renewShare';
+import { replaceSharePolicy } from './sharing/replaceSharePolicy';
+import { requestEmergencyAccess } from './sharing/requestEmergencyAccess';
+import { resendInvitation } from './sharing/resendInvitation';
+import { revokeShare } from './sharing/revokeShare';
+import { rotateKeys } from './sharing/rotateKeys';
+import { updateShare } from './sharing/updateShare';
 import { savePrivateState } from './sync/savePrivateState';
 import { syncAccount } from './sync/syncAccount';
 import { syncVault } from './sync/syncVault';
@@ -67,21 +67,21 @@ export const handlers: OperationHandler[] = [
   restoreItem,
   saveItem,
   // Sharing
-  acceptInvitationHandler,
-  approveEmergencyAccessHandler,
-  closeEmergencyAccessHandler,
-  createShareHandler,
-  declineInvitationHandler,
-  deliverGrantsHandler,
-  getShareEventsHandler,
-  leaveShareHandler,
-  renewShareHandler,
-  replaceSharePolicyHandler,
-  requestEmergencyAccessHandler,
-  resendInvitationHandler,
-  revokeShareHandler,
-  rotateKeysHandler,
-  updateShareHandler,
+  acceptInvitation,
+  approveEmergencyAccess,
+  closeEmergencyAccess,
+  createShare,
+  declineInvitation,
+  deliverGrants,
+  getShareEvents,
+  leaveShare,
+  renewShare,
+  replaceSharePolicy,
+  requestEmergencyAccess,
+  resendInvitation,
+  revokeShare,
+  rotateKeys,
+  updateShare,
   // Documents
   beginDocumentUpload,
   cancelDocumentUpload,
@@ -92,10 +92,10 @@ export const handlers: OperationHandler[] = [
   updateDocument,
   uploadDocumentChunk,
   // Billing
-  getBillingStatusHandler,
-  startTrialHandler,
-  verifyPurchaseHandler,
+  getBillingStatus,
+  startTrial,
+  verifyPurchase,
   // Rating prompt
-  claimRatingPromptHandler,
-  releaseRatingPromptHandler,
+  claimRatingPrompt,
+  releaseRatingPrompt,
 ];

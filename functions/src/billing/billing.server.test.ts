@@ -7,7 +7,7 @@ import {
 import { DAY_MS } from '../../../src/domain/primitives';
 import { createAccountRecord } from '../../../testing/server/accountRecord';
 import { setUpTestServer } from '../../../testing/server/testServer';
-import { verifyPurchaseHandler } from './verifyPurchase';
+import { verifyPurchase as purchaseHandler } from './verifyPurchase';
 
 const server = setUpTestServer();
 
@@ -105,9 +105,9 @@ describe('verifyPurchase', () => {
     const dependencies = { ...server.dependencies, receiptVerifier: null };
     const input = { receipt: createReceipt(user.id, 30) };
 
-    await expect(
-      verifyPurchaseHandler.handleRequest(dependencies, user.id, input),
-    ).rejects.toMatchObject({ code: 'store_unavailable' });
+    await expect(purchaseHandler.handleRequest(dependencies, user.id, input)).rejects.toMatchObject(
+      { code: 'store_unavailable' },
+    );
   });
 
   it('keeps the later expiry when an older receipt is replayed', async () => {

@@ -2,7 +2,7 @@ import { getBillingStatusOperation } from '../../../src/domain/operations/billin
 import { defineHandler } from '../defineHandler';
 import { createBillingStatus, readBillingRecords } from './billingRecords';
 
-export const getBillingStatusHandler = defineHandler(getBillingStatusOperation, async context => {
+export const getBillingStatus = defineHandler(getBillingStatusOperation, async context => {
   const records = await context.firestore.runTransaction(
     transaction => readBillingRecords(context, transaction),
     { readOnly: true },

@@ -7,7 +7,7 @@ import { defineHandler } from '../defineHandler';
 import { writeSyncSignals } from '../notifications/writeNotifications';
 import { createBillingStatus, getTrialMarkerReference, readBillingRecords } from './billingRecords';
 
-export const startTrialHandler = defineHandler(startTrialOperation, context => {
+export const startTrial = defineHandler(startTrialOperation, context => {
   const { firestore, caller } = context;
   return firestore.runTransaction(async transaction => {
     const now = context.getTime();

@@ -32,7 +32,7 @@ function removePurchase({ user_id, trial_ends_at }: PlanEntitlement): PlanEntitl
 }
 
 /** Restoring a purchase on another account moves it there, so it never serves two. */
-export const verifyPurchaseHandler = defineHandler(
+export const verifyPurchase = defineHandler(
   verifyPurchaseOperation,
   async (context, { receipt }) => {
     const { firestore, caller } = context;

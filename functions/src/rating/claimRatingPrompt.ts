@@ -4,7 +4,7 @@ import { getCollections } from '../database';
 import { defineHandler } from '../defineHandler';
 
 /** Applies the rule on the server's clock, in a transaction, so that two devices cannot both ask. */
-export const claimRatingPromptHandler = defineHandler(claimRatingPromptOperation, context => {
+export const claimRatingPrompt = defineHandler(claimRatingPromptOperation, context => {
   const { users, vaults } = getCollections(context.firestore);
   const userReference = users.doc(context.caller.id);
 

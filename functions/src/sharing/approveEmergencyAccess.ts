@@ -6,7 +6,7 @@ import { logFailure } from './logFailure';
 import { assertShareState, changeShare } from './shareChange';
 import { sendShareMail } from './shareMails';
 
-export const approveEmergencyAccessHandler = defineHandler(
+export const approveEmergencyAccess = defineHandler(
   approveEmergencyAccessOperation,
   async (context, input) => {
     const result = await changeShare(context, input.share_id, 'owner', (share, now) => {

@@ -6,7 +6,7 @@ import { changeShare, CLOSED_ACCESS_FIELDS } from './shareChange';
 import { sendShareMail } from './shareMails';
 
 /** Declines a running request, or closes access that is open. The grants stay for the next one. */
-export const closeEmergencyAccessHandler = defineHandler(
+export const closeEmergencyAccess = defineHandler(
   closeEmergencyAccessOperation,
   async (context, input) => {
     const result = await changeShare(context, input.share_id, 'owner', (share, now) => {

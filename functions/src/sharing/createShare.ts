@@ -73,7 +73,7 @@ function createPendingFields(owner: UserRecord, now: Timestamp) {
   } satisfies Partial<ShareRecord>;
 }
 
-export const createShareHandler = defineHandler(createShareOperation, async (context, input) => {
+export const createShare = defineHandler(createShareOperation, async (context, input) => {
   const { firestore, caller } = context;
   const { shares, entitlements } = getCollections(firestore);
   const { share_id, terms, ...policyFields } = input;

@@ -2,7 +2,7 @@ import { declineInvitationOperation } from '../../../src/domain/operations/share
 import { defineHandler } from '../defineHandler';
 import { assertShareState, changeShare, createEndedFields } from './shareChange';
 
-export const declineInvitationHandler = defineHandler(
+export const declineInvitation = defineHandler(
   declineInvitationOperation,
   async (context, input) => {
     const result = await changeShare(context, input.share_id, 'grantee', (share, now) => {

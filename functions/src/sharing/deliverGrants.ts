@@ -10,7 +10,7 @@ import { getGrantReference } from './recordGrants';
 import { getRecordReference, readRecordHeaders } from './recordHeaders';
 import { assertShareState, commitShareChange, readCallerShare } from './shareChange';
 
-export const deliverGrantsHandler = defineHandler(deliverGrantsOperation, (context, input) => {
+export const deliverGrants = defineHandler(deliverGrantsOperation, (context, input) => {
   const { firestore, caller } = context;
   return firestore.runTransaction(async transaction => {
     const now = context.getTime();

@@ -5,7 +5,7 @@ import { getShareEventCollection } from './shareEvents';
 
 const MAX_EVENT_COUNT = 200;
 
-export const getShareEventsHandler = defineHandler(getShareEventsOperation, (context, input) =>
+export const getShareEvents = defineHandler(getShareEventsOperation, (context, input) =>
   context.firestore.runTransaction(
     async transaction => {
       await readCallerShare(context, transaction, input.share_id, ['owner', 'grantee']);

@@ -4,7 +4,7 @@ import { defineHandler } from '../defineHandler';
 import { assertShareState, changeShare, createEndedFields } from './shareChange';
 import { startStaleGrantRemoval } from './staleGrants';
 
-export const leaveShareHandler = defineHandler(leaveShareOperation, async (context, input) => {
+export const leaveShare = defineHandler(leaveShareOperation, async (context, input) => {
   const result = await changeShare(context, input.share_id, 'grantee', (share, now) => {
     if (!isShareOpen(share)) {
       return null;

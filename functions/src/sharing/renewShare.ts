@@ -71,7 +71,7 @@ function runRenewalStep(context: CallerContext, input: RenewShareInput) {
 }
 
 /** It adds no share, so the plan's limit does not apply. */
-export const renewShareHandler = defineHandler(renewShareOperation, async (context, input) => {
+export const renewShare = defineHandler(renewShareOperation, async (context, input) => {
   let renewedShare: ShareRecord | null = null;
   while (renewedShare === null) {
     renewedShare = await runRenewalStep(context, input);

@@ -2,7 +2,7 @@ import { replaceSharePolicyOperation } from '../../../src/domain/operations/shar
 import { defineHandler } from '../defineHandler';
 import { changeShare, createPolicyFields } from './shareChange';
 
-export const replaceSharePolicyHandler = defineHandler(
+export const replaceSharePolicy = defineHandler(
   replaceSharePolicyOperation,
   async (context, input) => {
     const result = await changeShare(context, input.share_id, 'owner', share =>

@@ -7,7 +7,7 @@ import { assertShareState, changeShare } from './shareChange';
 import { sendAccessNotice } from './shareReminders';
 
 /** Release follows from `access_opens_at` alone, so it needs no job, plan or owner's device. */
-export const requestEmergencyAccessHandler = defineHandler(
+export const requestEmergencyAccess = defineHandler(
   requestEmergencyAccessOperation,
   async (context, input) => {
     const result = await changeShare(context, input.share_id, 'grantee', (share, now) => {

@@ -5,7 +5,7 @@ import { changeShare, createEndedFields } from './shareChange';
 import { startStaleGrantRemoval } from './staleGrants';
 
 /** It does not compare policy versions: a device with an old copy must still be able to revoke. */
-export const revokeShareHandler = defineHandler(revokeShareOperation, async (context, input) => {
+export const revokeShare = defineHandler(revokeShareOperation, async (context, input) => {
   const result = await changeShare(context, input.share_id, 'owner', (share, now) => {
     if (!isShareOpen(share)) {
       return null;

@@ -70,7 +70,7 @@ function writeRotation(
   });
 }
 
-export const rotateKeysHandler = defineHandler(rotateKeysOperation, (context, input) => {
+export const rotateKeys = defineHandler(rotateKeysOperation, (context, input) => {
   const { firestore, caller } = context;
   return firestore.runTransaction(async transaction => {
     const now = context.getTime();

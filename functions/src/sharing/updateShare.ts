@@ -32,7 +32,7 @@ function createAccessFields(
   };
 }
 
-export const updateShareHandler = defineHandler(updateShareOperation, async (context, input) => {
+export const updateShare = defineHandler(updateShareOperation, async (context, input) => {
   const { firestore, caller } = context;
   const result = await changeShare(
     context,
