@@ -18,11 +18,11 @@ it('adds the initial record to the items of an open share', () => {
   });
 });
 
-it('makes a new share from the address and terms of an ended one', () => {
+it('takes only the address from an ended share', () => {
   const share = createTestShareView({ record: { state: 'revoked', permission: 'edit' } });
   expect(createShareDraft(share, {})).toMatchObject({
     baseShare: null,
     email: share.peerEmail,
-    terms: { permission: 'edit' },
+    terms: { scope: 'items', permission: 'view' },
   });
 });

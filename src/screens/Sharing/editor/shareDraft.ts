@@ -24,14 +24,18 @@ const DEFAULT_TERMS: ShareTerms = {
   access_delay_days: null,
 };
 
-/** An open `share` is changed in place. An ended one lends its address and terms to a new share. */
+/**
+ * An open `share` is changed in place. An ended one supplies only its address, because no policy
+ * vouches for its terms any more.
+ */
 export function createShareDraft(
   share: ShareView | undefined,
   { itemId, documentId }: InitialRecord,
 ): ShareDraft {
-  const terms = share?.terms ?? DEFAULT_TERMS;
+  const baseShare = share && isShareOpen(share.record) ? share : null;
+  const terms = baseShare?.terms ?? DEFAULT_TERMS;
   return {
-    baseShare: share && isShareOpen(share.record) ? share : null,
+    baseShare,
     email: share?.peerEmail ?? '',
     terms: normalizeShareTerms({
       ...terms,
