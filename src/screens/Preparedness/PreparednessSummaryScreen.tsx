@@ -39,7 +39,7 @@ function SummaryList({ summary, isPreview }: { summary: Summary; isPreview: bool
 
   const entries = useMemo(() => {
     const sectionChips = (
-      <ChipRow>
+      <ChipRow isWrapped>
         {SUMMARY_SECTIONS.map(value => (
           <Chip
             key={value}

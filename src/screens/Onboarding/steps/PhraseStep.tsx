@@ -14,6 +14,9 @@ export function PhraseStep({ onboarding }: StepProps) {
       <RecoveryWordGrid words={onboarding.draft.words} />
       <Notice tone="primary" message={t('account.phrase.secrecyWarning')} />
       <RecoverySheetButton variant="tonal" account={onboarding.draft} />
+      <Text variant="caption" color="onSurfaceVariant" align="center">
+        {t('preparedness.recoverySheet.printAtHome')}
+      </Text>
       {/* Not a fixed footer: on a small phone the user has to scroll past all 24 words. */}
       <Button
         label={t('account.phrase.written')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow, Notice, Tag } from '../../../components';
 import type { Person } from '../../../domain/items/itemPayload';
+import { isNomineeMissing } from '../../../domain/items/nominees';
 import { getPersonName } from '../../../domain/items/people';
 import { FIRST_STEP_IDS } from '../../../domain/preparedness/claimGuides';
 import {
@@ -28,7 +29,7 @@ function ClaimTaskRow({ task: { item, route, deadline } }: { task: ClaimTask }) 
   const isCompleted = counts.completedCount === counts.stepCount;
   const tags = [
     isAccidentCover(item) && <Tag key="accident" tone="neutral" label={t('claims.accidentOnly')} />,
-    (route === 'survivor' || route === 'no_nominee') && (
+    (route === 'survivor' || (route === 'no_nominee' && isNomineeMissing(item))) && (
       <Tag key="route" tone="neutral" label={getRouteLabel(t, getGuideId(item), route)} />
     ),
     counts.completedCount > 0 && (

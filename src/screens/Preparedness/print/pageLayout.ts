@@ -24,8 +24,8 @@ header { padding-bottom: 4mm; margin-bottom: 4mm; border-bottom: 2pt solid ${col
 .brand b { flex: 1; font-size: 12pt; color: ${colors.primary}; }
 h1 { font-size: 23pt; line-height: 1.25; }
 h2 { margin: 8mm 0 1mm; padding-bottom: 1mm; font-size: 14pt; color: ${colors.primary}; border-bottom: 1pt solid ${colors.primary}; }
-h3 { margin: 4mm 0 1mm; font-size: 11pt; }
-h4 { font-size: 10pt; }
+h3 { margin: 5mm 0 1mm; font-size: 12pt; }
+h4 { font-size: 9.5pt; font-weight: 600; }
 h2, h3, h4 { break-after: avoid; }
 ol, ul { padding-left: 6mm; }
 li { margin: 0.6mm 0; break-inside: avoid; }
@@ -45,8 +45,10 @@ h2 + .row { border-top: 0; }
 .fields dd { flex: 1; min-width: 0; white-space: pre-line; }
 .line { display: flex; justify-content: space-between; gap: 4mm; }
 .line > :last-child { flex: none; }
-.guide { break-inside: avoid; }
-.guide > p { margin-bottom: 1.5mm; }
+.line + .line { border-top: 0.5pt dotted ${colors.outlineVariant}; }
+.item-notes { margin: 0 0 2mm 55mm; padding-left: 3mm; border-left: 1.5pt solid ${colors.outlineVariant}; white-space: pre-line; }
+.guide > p { margin-bottom: 1.5mm; break-after: avoid; }
+.guide > :last-child { break-before: avoid; }
 .new-page { break-before: page; margin-top: 0; }
 .sheet { font-size: 11pt; }
 .sheet h2 { margin: 6mm 0 3mm; }

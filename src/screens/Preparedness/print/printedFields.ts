@@ -38,14 +38,15 @@ function isPrinted({ field }: FieldValue, { payload }: ItemContent, options: Pri
     // The owner alone is the default, and is already named in the title.
     return field.key !== 'holders' || Boolean(payload.holders?.some(({ name }) => name !== null));
   }
-  return field.key !== 'notes' || options.hasNotes;
+  // Notes can be longer than a page, so they are printed below the fields.
+  return field.key !== 'notes';
 }
 
 function getPrintedText({ field, text, maskedText }: FieldValue, options: PrintOptions): string {
   if (field.type === 'identifier') {
     return options.hasFullIdentifiers ? text : (maskedText ?? text);
   }
-  return field.type === 'phone' || field.key === 'notes' ? text : maskFreeText(text, options);
+  return field.type === 'phone' ? text : maskFreeText(text, options);
 }
 
 export function listPrintedFields(

@@ -28,18 +28,24 @@ function renderSection(title: string, blocks: SafeHtml[]) {
   );
 }
 
-function renderInstitutions(items: VaultItem[], context: SummaryContext): SafeHtml[] {
+function renderItem(item: VaultItem, context: SummaryContext): SafeHtml {
   const { t, options } = context;
+  const { title, notes } = item.payload;
+  return html`${[
+    renderRow(
+      maskFreeText(title, options),
+      getCategoryName(t, getCategoryDefinition(item).id),
+      renderFields(listPrintedFields(item, context, options)),
+    ),
+    options.hasNotes && notes && html`<p class="item-notes">${notes}</p>`,
+  ]}`;
+}
+
+function renderInstitutions(items: VaultItem[], context: SummaryContext): SafeHtml[] {
   return groupByInstitution(items).map(
     group =>
-      html`<h3>${maskFreeText(group.name, options)}</h3>
-        ${group.items.map(item =>
-          renderRow(
-            maskFreeText(item.payload.title, options),
-            getCategoryName(t, getCategoryDefinition(item).id),
-            renderFields(listPrintedFields(item, context, options)),
-          ),
-        )}`,
+      html`<h3>${maskFreeText(group.name, context.options)}</h3>
+        ${group.items.map(item => renderItem(item, context))}`,
   );
 }
 

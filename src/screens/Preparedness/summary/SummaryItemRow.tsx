@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, ListRow, Tag, Text } from '../../../components';
+import { Button, Icon, type IconName, ListRow, Tag, Text } from '../../../components';
 import { getCategoryDefinition } from '../../../domain/items/categories';
 import { isNomineeMissing } from '../../../domain/items/nominees';
 import { getPersonName } from '../../../domain/items/people';
 import { getHeadlineAmount } from '../../../domain/items/totals';
 import type { VaultItem } from '../../../domain/vaultContent';
-import { spacing } from '../../../theme';
+import { type AppTheme, spacing, useThemedStyles } from '../../../theme';
 import { CategoryIcon } from '../../Vault/components/CategoryIcon';
 import { useAmountFormatters } from '../../Vault/hooks/useAmountFormatters';
 import { getCategoryName } from '../../Vault/text/categoryText';
@@ -16,53 +17,64 @@ import { joinParts } from '../../Vault/text/nomineeText';
 import { getGuideTitle } from '../claims/claimText';
 import { formatNomineeShares } from './summaryText';
 
+function listFooterLines(t: TFunction, { payload }: VaultItem, ownerName: string) {
+  const { holders = [], original_location, branch, contact_name } = payload;
+  const names = holders.map(holder => getPersonName(holder, ownerName)).join(', ');
+  const isHeldByOthers = holders.some(({ name }) => name !== null);
+  const lines: { icon: IconName; text: string | undefined | false }[] = [
+    {
+      icon: 'account-multiple-outline',
+      text: isHeldByOthers && t('preparedness.summary.heldBy', { names }),
+    },
+    { icon: 'map-marker-outline', text: original_location ?? branch },
+    { icon: 'phone-outline', text: contact_name },
+  ];
+  return lines.filter(({ text }) => text);
+}
+
 export function SummaryItemRow({ item, ownerName }: { item: VaultItem; ownerName: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCompact } = useAmountFormatters();
-  const { title, holders = [], original_location, branch, emi_inr } = item.payload;
+  const styles = useThemedStyles(createStyles);
+  const { title, nominees, emi_inr } = item.payload;
   const params = { vaultId: item.vault_id, itemId: item.id };
   const paise = getHeadlineAmount(item);
-  const location = original_location ?? branch;
   const guideTitle = getGuideTitle(t, item);
-  const tags = [
-    holders.some(({ name }) => name !== null) && (
-      <Tag
-        key="holders"
-        tone="neutral"
-        label={t('preparedness.summary.heldBy', {
-          names: holders.map(holder => getPersonName(holder, ownerName)).join(', '),
-        })}
-      />
-    ),
-    isNomineeMissing(item) && (
-      <Tag key="nominee" tone="warning" label={t('vault.item.noNominee')} />
-    ),
-  ].filter(Boolean);
-  const description = joinParts([
-    getCategoryName(t, getCategoryDefinition(item).id),
-    emi_inr !== undefined && `${t('categories.fields.emi_inr')} ${formatCompact(emi_inr)}`,
-  ]);
+  const subtitle =
+    nominees.length > 0
+      ? t('preparedness.summary.nominees', {
+          count: nominees.length,
+          shares: formatNomineeShares(t, item.payload),
+        })
+      : joinParts([
+          getCategoryName(t, getCategoryDefinition(item).id),
+          emi_inr !== undefined && `${t('categories.fields.emi_inr')} ${formatCompact(emi_inr)}`,
+        ]);
 
   return (
     <>
       <ListRow
         leading={<CategoryIcon item={item} />}
         title={title}
-        subtitle={formatNomineeShares(t, item.payload) || description}
+        subtitle={subtitle}
         value={paise === undefined ? null : formatCompact(paise)}
-        tags={tags.length > 0 && tags}
+        trailing={
+          isNomineeMissing(item) && <Tag tone="warning" label={t('vault.item.noNominee')} />
+        }
         onPress={() => navigation.navigate('ItemDetail', params)}
       />
       <View style={styles.footer}>
-        {location ? (
-          <View style={styles.location}>
-            <Icon name="map-marker-outline" size={18} color="onSurfaceVariant" />
-            <Text variant="caption" color="onSurfaceVariant" style={styles.locationText}>
-              {location}
-            </Text>
-          </View>
-        ) : null}
+        <View style={styles.lines}>
+          {listFooterLines(t, item, ownerName).map(({ icon, text }) => (
+            <View key={icon} style={styles.line}>
+              <Icon name={icon} size={18} color="onSurfaceVariant" />
+              <Text variant="caption" color="onSurfaceVariant" style={styles.lineText}>
+                {text}
+              </Text>
+            </View>
+          ))}
+        </View>
         <Button
           variant="text"
           isCompact
@@ -75,23 +87,24 @@ export function SummaryItemRow({ item, ownerName }: { item: VaultItem; ownerName
   );
 }
 
-const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    marginTop: -spacing.sm,
-    paddingLeft: 14,
-  },
-  location: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 140,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
-  locationText: { flex: 1 },
-});
+const createStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    footer: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      marginLeft: 14,
+      borderTopWidth: 1,
+      borderColor: colors.outlineVariant,
+    },
+    lines: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: 140,
+      gap: spacing.xs,
+      paddingVertical: spacing.sm,
+    },
+    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    lineText: { flex: 1 },
+  });
