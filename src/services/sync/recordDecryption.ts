@@ -7,6 +7,7 @@ import {
   type RecordContext,
 } from '../../crypto/recordCipher';
 import { documentPayloadSchema } from '../../domain/documents/documentPayload';
+import { assertItemSize } from '../../domain/itemLimits';
 import { itemPayloadSchema } from '../../domain/items/itemPayload';
 import type { SyncedRecord } from '../../domain/operations/syncOperations';
 import type { Base64 } from '../../domain/primitives';
@@ -55,6 +56,8 @@ async function decryptEntry(
   );
   const fields = { vault_id: access.vaultId, record_key: recordKey };
   if (synced.record_type === 'item') {
+    // An editor's JSON can grow when it is written again, and the server would refuse its rotation.
+    assertItemSize(crypto.encodeUtf8(JSON.stringify(payload)).length);
     const header = omitCiphertext(synced.record);
     const record = { ...header, ...fields, payload: itemPayloadSchema.parse(payload) };
     return { id, type: 'item', record };
