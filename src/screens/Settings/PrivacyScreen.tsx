@@ -30,6 +30,7 @@ const SECTIONS = [
     rows: [
       { key: 'trust.rules', icon: 'timer-sand' },
       { key: 'trust.keys', icon: 'shield-account-outline' },
+      { key: 'trust.copies', icon: 'cloud-check-outline' },
       { key: 'trust.web', icon: 'web' },
     ],
   },
