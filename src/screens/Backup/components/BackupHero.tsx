@@ -15,7 +15,7 @@ interface BackupHeroProps {
 export function BackupHero({ eyebrow, title, itemCount, documents }: BackupHeroProps) {
   const { t } = useTranslation();
   const sizeSuffix =
-    documents.length > 0 ? ` · ${formatFileSize(sumDocumentBytes(documents))}` : '';
+    documents.length > 0 ? ` (${formatFileSize(sumDocumentBytes(documents))})` : '';
   const statistics = [
     { label: t('backup.records'), value: String(itemCount) },
     { label: t('documents.title'), value: `${documents.length}${sizeSuffix}` },
