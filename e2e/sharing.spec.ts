@@ -106,9 +106,9 @@ test(
     await getButton(page, 'New share').click();
 
     await expect(page.getByRole('heading', { name: 'Plan', exact: true })).toBeVisible();
-    await expect(getTextbox(page, 'Their e-mail address')).toBeHidden();
+    await expect(getTextbox(page, 'Their email address')).toBeHidden();
     await page.getByRole('button', { name: /free trial/ }).click();
-    await expect(getTextbox(page, 'Their e-mail address')).toBeVisible();
+    await expect(getTextbox(page, 'Their email address')).toBeVisible();
   },
 );
 

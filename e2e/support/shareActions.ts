@@ -9,7 +9,7 @@ export async function openFamilyTab(page: Page, section: 'Sharing' | 'Shared wit
 
 /** From the editor's first step to its second. */
 export async function enterGranteeEmail(page: Page, email: string) {
-  await getTextbox(page, 'Their e-mail address').fill(email);
+  await getTextbox(page, 'Their email address').fill(email);
   await getButton(page, 'Continue').click();
 }
 

@@ -22,3 +22,9 @@ it('gives the opening time of emergency access in Indian time', () => {
   const share = createTestShare({ access_opens_at: Date.UTC(2027, 0, 16, 20) });
   expect(createShareMail('access_request', share, WEB_APP_URL).text).toContain('17 January 2027');
 });
+
+it('has a subject in English and then Hindi', () => {
+  expect(createShareMail('invitation', createTestShare(), WEB_APP_URL).subject).toMatch(
+    /^[A-Za-z ]+ \/ \p{Script=Devanagari}/u,
+  );
+});

@@ -4,6 +4,10 @@ import { collapseWhitespace } from '../../../src/domain/text';
 import type { MailMessage, ServerDependencies } from '../context';
 
 const MAX_NAME_LENGTH = 40;
+const PHISHING_WARNING = [
+  'Sandook will never ask for your PIN or your recovery phrase by email or phone.',
+  'संदूक ईमेल या फ़ोन पर आपका पिन या रिकवरी के शब्द कभी नहीं माँगेगा।',
+].join('\n');
 
 /** The server does not know a reader's language, so each message has both. */
 interface MailContent {
@@ -29,43 +33,56 @@ function createMailContents(share: ShareRecord) {
   const grantee = describePerson(share.grantee_name, share.grantee_email);
   const keyRequest = {
     to: share.owner_email,
-    english: `${grantee} accepted your invitation, but cannot open anything yet. Open Sandook once while you are online and it will give them their keys. Only your own device can do this.`,
-    hindi: `${grantee} ने आपका निमंत्रण स्वीकार कर लिया है, पर अभी कुछ नहीं खोल सकते। इंटरनेट के साथ संदूक एक बार खोलें, उन्हें चाबियाँ मिल जाएँगी। यह केवल आपके अपने डिवाइस से हो सकता है।`,
+    english: `${grantee} accepted your invitation, but can’t open anything yet. Open Sandook once while you are online and it will give them their keys. Only your own device can do this.`,
+    hindi: `${grantee} ने आपका निमंत्रण स्वीकार कर लिया है, पर उन्हें अभी कुछ नहीं दिखता। इंटरनेट के साथ संदूक एक बार खोलें, उन्हें चाबियाँ मिल जाएँगी। यह सिर्फ़ आपके अपने डिवाइस से हो सकता है।`,
   };
   const opensAt = share.access_opens_at ?? share.created_at;
   const accessRequest = {
     to: share.owner_email,
     english: `${grantee} has asked for emergency access to what you shared. It will open on ${formatOpeningTime(opensAt, 'en-IN')} unless you decline. Open Sandook to approve or decline.`,
-    hindi: `${grantee} ने आपकी साझा की हुई जानकारी के लिए आपातकालीन पहुँच माँगी है। आपने मना नहीं किया तो यह ${formatOpeningTime(opensAt, 'hi-IN')} को खुल जाएगी। मंज़ूर या मना करने के लिए संदूक खोलें।`,
+    hindi: `${grantee} ने आपके साझा किए रिकॉर्ड देखने के लिए इमरजेंसी अनुमति माँगी है। आपने मना नहीं किया तो यह ${formatOpeningTime(opensAt, 'hi-IN')} को खुल जाएगी। अनुमति देने या मना करने के लिए संदूक खोलें।`,
   };
   return {
     invitation: {
       to: share.grantee_email,
-      subject: 'You have an invitation on Sandook',
-      english: `${owner} has invited you to be their trusted person on Sandook, a private vault for a family's financial records. Sign in with this e-mail address to accept or decline. If you do not know them, you can ignore this message.`,
-      hindi: `${owner} ने आपको संदूक पर अपना भरोसेमंद व्यक्ति बनने का निमंत्रण भेजा है। स्वीकार या मना करने के लिए इसी ई-मेल पते से साइन इन करें। अगर आप उन्हें नहीं जानते, तो इस संदेश को अनदेखा कर दें।`,
+      subject: 'You have an invitation on Sandook / संदूक पर आपके लिए निमंत्रण',
+      english: `${owner} has invited you to be their trusted person on Sandook, a private vault for a family’s financial records. Sign in with this email address to accept or decline. If you don’t know them, you can ignore this message.`,
+      hindi: `${owner} ने आपको संदूक पर अपना भरोसेमंद व्यक्ति बनने का निमंत्रण भेजा है। संदूक परिवार के पैसों के रिकॉर्ड की निजी तिजोरी है। स्वीकार या मना करने के लिए इसी ईमेल पते से साइन इन करें। अगर यह नाम आपकी पहचान का नहीं है, तो इस संदेश को अनदेखा कर दें।`,
     },
-    acceptance: { ...keyRequest, subject: 'Invitation accepted: open Sandook to finish sharing' },
-    key_reminder: { ...keyRequest, subject: 'Reminder: open Sandook to finish sharing' },
-    access_request: { ...accessRequest, subject: 'Emergency access to your Sandook was requested' },
-    access_reminder: { ...accessRequest, subject: 'Reminder: emergency access opens soon' },
+    acceptance: {
+      ...keyRequest,
+      subject:
+        'Invitation accepted: open Sandook to finish sharing / निमंत्रण स्वीकार हुआ: एक बार संदूक खोलें',
+    },
+    key_reminder: {
+      ...keyRequest,
+      subject: 'Reminder: open Sandook to finish sharing / याद से एक बार संदूक खोलें',
+    },
+    access_request: {
+      ...accessRequest,
+      subject: 'Emergency access to your Sandook was requested / इमरजेंसी अनुमति माँगी गई है',
+    },
+    access_reminder: {
+      ...accessRequest,
+      subject: 'Reminder: emergency access opens soon / इमरजेंसी अनुमति जल्द खुलने वाली है',
+    },
     access_opened_for_owner: {
       to: share.owner_email,
-      subject: 'Emergency access to your Sandook has opened',
+      subject: 'Emergency access to your Sandook has opened / इमरजेंसी अनुमति खुल गई है',
       english: `The wait has ended, and ${grantee} now has emergency access to what you shared. You can close it at any time in Sandook.`,
-      hindi: `इंतज़ार का समय पूरा हो गया है और अब ${grantee} के पास आपकी साझा की हुई जानकारी की आपातकालीन पहुँच है। आप इसे संदूक में कभी भी बंद कर सकते हैं।`,
+      hindi: `इंतज़ार का समय पूरा हो गया है और अब ${grantee} के पास आपके साझा किए रिकॉर्ड की इमरजेंसी अनुमति है। इसे संदूक में कभी भी बंद किया जा सकता है।`,
     },
     access_opened_for_grantee: {
       to: share.grantee_email,
-      subject: 'Your emergency access on Sandook is open',
-      english: `Your emergency access to what ${owner} shared with you is now open. You will find it in Sandook under Shared with me.`,
-      hindi: `${owner} ने आपके साथ जो साझा किया है, उसकी आपातकालीन पहुँच अब खुल गई है। इसे देखने के लिए संदूक खोलें।`,
+      subject: 'Your emergency access on Sandook is open / आपकी इमरजेंसी अनुमति खुल गई है',
+      english: `Your emergency access to what ${owner} shared with you is now open. In Sandook, open Family, then “Shared with me”.`,
+      hindi: `${owner} ने आपके साथ जो साझा किया है, उसकी इमरजेंसी अनुमति अब खुल गई है। संदूक में “परिवार” खोलें, फिर “मुझसे साझा”।`,
     },
     access_closed: {
       to: share.grantee_email,
-      subject: 'Your emergency access on Sandook is closed',
+      subject: 'Your emergency access on Sandook is closed / आपकी इमरजेंसी अनुमति बंद है',
       english: `${owner} has declined or closed your emergency access. You can ask again in Sandook if you need it.`,
-      hindi: `${owner} ने आपकी आपातकालीन पहुँच को मना या बंद कर दिया है। ज़रूरत हो तो आप संदूक में दोबारा माँग सकते हैं।`,
+      hindi: `${owner} ने आपको इमरजेंसी अनुमति नहीं दी, या उसे बंद कर दिया है। ज़रूरत हो तो संदूक में दोबारा माँगें।`,
     },
   } satisfies Record<string, MailContent>;
 }
@@ -78,8 +95,7 @@ export function createShareMail(
   webAppUrl: string,
 ): MailMessage {
   const { to, subject, english, hindi } = createMailContents(share)[type];
-  const warning = 'Sandook will never ask for your PIN or your 24 words by e-mail or phone.';
-  return { to, subject, text: [english, hindi, webAppUrl, warning].join('\n\n') };
+  return { to, subject, text: [english, hindi, webAppUrl, PHISHING_WARNING].join('\n\n') };
 }
 
 export function sendShareMail(

@@ -54,7 +54,7 @@ describe('ShareDetail', () => {
     const share = createTestShareView({ record: { state: 'pending', invitation_sent_at: null } });
     const { resendInvitation } = await renderOwnerScreen('ShareDetail', share);
 
-    await pressButton('Send the e-mail again');
+    await pressButton('Send the email again');
 
     expect(resendInvitation).toHaveBeenCalledWith(share.record.id);
   });
@@ -81,6 +81,6 @@ describe('ShareEditor', () => {
     await userEvent.press(screen.getByRole('checkbox', { name: /SBI Savings/ }));
     await pressButton('Continue');
 
-    expect(screen.getByText('Choose at least one item or document to share.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose at least one record or document to share.')).toBeOnTheScreen();
   });
 });

@@ -34,7 +34,7 @@ function RefusalReason({ refusal: { errorCode, isRedacted, vaultId } }: { refusa
   }
 
   const planAction = {
-    label: t('sync.refusal.seePlans'),
+    label: t('common.seePlans'),
     onPress: () => navigation.navigate('Plan', { limit: 'assets' }),
   };
   return (

@@ -84,13 +84,13 @@ test('says so when a capture fails', async () => {
 
   await pressButton('Take the photo');
 
-  expect(await screen.findByText(/could not be taken/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t be taken/)).toBeOnTheScreen();
 });
 
 test('starts on retry once the camera is free', async () => {
   fakePhone.camera.isAvailable = false;
   renderCamera();
-  await screen.findByText('The camera could not start');
+  await screen.findByText('The camera couldn’t start');
   fakePhone.camera.isAvailable = true;
 
   await pressButton('Retry');

@@ -82,7 +82,7 @@ export function RestorePreview({ title, plan, onConfirm }: RestorePreviewProps) 
     limit !== null && isLiftedByPremium(limit) ? (
       <Button
         icon="crown-outline"
-        label={t('backup.limit.seePlans')}
+        label={t('common.seePlans')}
         onPress={() => navigation.navigate('Plan', { limit: 'assets' })}
       />
     ) : (

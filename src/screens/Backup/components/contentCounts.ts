@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 /** For example `13 records · 4 documents`. */
 export function formatContentCounts(t: TFunction, itemCount: number, documentCount: number) {
   return [
-    t('backup.recordCount', { count: itemCount }),
-    t('backup.documentCount', { count: documentCount }),
+    t('common.recordCount', { count: itemCount }),
+    t('common.documentCount', { count: documentCount }),
   ].join(' · ');
 }

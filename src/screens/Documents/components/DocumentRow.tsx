@@ -24,9 +24,7 @@ export function DocumentRow({ document, itemTitles = [] }: DocumentRowProps) {
   const isSelected = useSelectedDetailId() === document.id;
   const { file_name, label, original_location } = document.payload;
   const attachmentText =
-    itemTitles.length > 1
-      ? t('documents.list.attachedCount', { count: itemTitles.length })
-      : itemTitles[0];
+    itemTitles.length > 1 ? t('common.recordCount', { count: itemTitles.length }) : itemTitles[0];
 
   const tags = Boolean(label ?? attachmentText ?? upload) && (
     <>

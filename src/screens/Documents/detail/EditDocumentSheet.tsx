@@ -131,10 +131,10 @@ export function EditDocumentSheet({ document, onDismissed }: EditDocumentSheetPr
       <ConfirmDialog
         isDestructive
         isVisible={isConfirmingDiscard}
-        title={t('documents.edit.discardTitle')}
+        title={t('common.discardTitle')}
         message={t('documents.edit.discardMessage')}
-        confirmLabel={t('documents.edit.discard')}
-        cancelLabel={t('documents.edit.keepEditing')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
         onConfirm={onDismissed}
         onCancel={() => setIsConfirmingDiscard(false)}
       />

@@ -41,7 +41,7 @@ function renderSheet() {
 
 it.each([
   ['Take a photo', /camera is needed only to photograph your papers/],
-  ['Choose from gallery', /photos are needed only so that you can pick one/],
+  ['Choose from gallery', /needs your photos only so that you can pick one/],
 ])('explains the permission when "%s" is denied', async (source, explanation) => {
   renderSheet();
 

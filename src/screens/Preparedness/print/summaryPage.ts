@@ -136,7 +136,7 @@ export function renderSummaryPage(
     title: t('preparedness.summary.title', { name: ownerName }),
     subtitle: joinParts([
       t('navigation.pages.PreparednessSummary'),
-      t('preparedness.summary.recordCount', { count: items.length }),
+      t('common.recordCount', { count: items.length }),
     ]),
     body: html`${[
       renderOverview(summary, context),

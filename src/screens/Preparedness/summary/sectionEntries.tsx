@@ -66,7 +66,7 @@ function createRecordEntries(t: TFunction, summary: Summary, section: SummarySec
         {
           key: `institution/${key}`,
           title: name,
-          detail: t('preparedness.summary.recordCount', { count: items.length }),
+          detail: t('common.recordCount', { count: items.length }),
         },
         items.map(item => ({
           key: item.id,

@@ -89,7 +89,7 @@ export function PersonStep({ frameProps, email, onChange, onContinue, ...props }
   ) : (
     <Button
       variant="tonal"
-      label={t('sharing.editor.person.seePlans')}
+      label={t('common.seePlans')}
       onPress={() => navigation.navigate('Plan', { limit: 'shares' })}
     />
   );

@@ -95,10 +95,10 @@ export function ShareForm({ initialShare, initialRecord }: ShareFormProps) {
         isVisible={guard.isAsking}
         isDestructive
         icon="pencil-off-outline"
-        title={t('vault.editor.discardTitle')}
+        title={t('common.discardTitle')}
         message={t('sharing.editor.discardMessage')}
-        confirmLabel={t('vault.editor.discard')}
-        cancelLabel={t('vault.editor.keepEditing')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
         onConfirm={guard.confirmLeaving}
         onCancel={guard.cancelLeaving}
       />

@@ -21,8 +21,8 @@ function formatTitles(t: TFunction, titles: string[]): string {
 /** For example `2 records · 1 document`. */
 export function formatRecordCounts(t: TFunction, itemCount: number, documentCount: number): string {
   const parts = [
-    itemCount > 0 && t('sharing.scope.itemCount', { count: itemCount }),
-    documentCount > 0 && t('sharing.scope.documentCount', { count: documentCount }),
+    itemCount > 0 && t('common.recordCount', { count: itemCount }),
+    documentCount > 0 && t('common.documentCount', { count: documentCount }),
   ].filter(Boolean);
   return parts.length > 0 ? parts.join(' · ') : t('sharing.scope.nothing');
 }

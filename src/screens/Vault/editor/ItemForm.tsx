@@ -145,10 +145,10 @@ export function ItemForm({
         isVisible={guard.isAsking}
         isDestructive
         icon="pencil-off-outline"
-        title={t('vault.editor.discardTitle')}
+        title={t('common.discardTitle')}
         message={t('vault.editor.discardMessage')}
-        confirmLabel={t('vault.editor.discard')}
-        cancelLabel={t('vault.editor.keepEditing')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
         onConfirm={discardChanges}
         onCancel={guard.cancelLeaving}
       />
