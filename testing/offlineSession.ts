@@ -5,9 +5,11 @@ import { createKeyPair, deriveAccountKeys } from '../src/crypto/accountKeys';
 import type { AccountSnapshot } from '../src/domain/accountRecords';
 import { AppError } from '../src/domain/errors';
 import type { ShareRecord } from '../src/domain/shareRecords';
-import { createVaultSession } from '../src/services/session/vaultSession';
+import { createVaultSession, type VaultSession } from '../src/services/session/vaultSession';
 import type { VaultItems } from '../src/services/vault/vaultTypes';
 import { createFakePlatform } from './fakes/fakePlatform';
+
+const TEST_EMAIL = 'user@example.com';
 
 export interface OfflineSessionOptions {
   userId: string;
@@ -22,7 +24,7 @@ function createAccountSnapshot(options: OfflineSessionOptions, now: number): Acc
   return {
     user: {
       id: userId,
-      email: 'user@example.com',
+      email: TEST_EMAIL,
       display_name: displayName,
       public_key: '',
       wrapped_private_key: '',
@@ -46,13 +48,12 @@ function createAccountSnapshot(options: OfflineSessionOptions, now: number): Acc
   };
 }
 
-/**
- * A real session on the free plan for screen tests, with no server behind it. The test supplies
- * what would have been synced, and item writes are recorded instead of queued.
- */
-export async function createOfflineSession(options: OfflineSessionOptions) {
-  const platform = createFakePlatform();
-  const { crypto, clock } = platform;
+/** A real session of a new account on `platform`. Every request that it makes fails. */
+export async function openOfflineSession(
+  platform: Omit<ServiceDependencies, 'api' | 'storeClient'>,
+  userId: string,
+): Promise<VaultSession> {
+  const { crypto } = platform;
   const rejectRequest = () => Promise.reject(new AppError('network_unavailable', 'No test server'));
   const subscribe = () => () => undefined;
   const dependencies = {
@@ -67,9 +68,18 @@ export async function createOfflineSession(options: OfflineSessionOptions) {
   const entropy = crypto.getRandomBytes(32);
   const keyPair = await createKeyPair(crypto, entropy);
   const keys = await deriveAccountKeys(crypto, entropy, keyPair.wrapped_private_key);
+  return createVaultSession(dependencies, { userId, email: TEST_EMAIL, keys });
+}
+
+/**
+ * A real session on the free plan for screen tests, with no server behind it. The test supplies
+ * what would have been synced, and item writes are recorded instead of queued.
+ */
+export async function createOfflineSession(options: OfflineSessionOptions) {
+  const platform = createFakePlatform();
+  const { crypto, clock } = platform;
   const snapshot = createAccountSnapshot(options, clock.getTime());
-  const account = { userId: options.userId, email: snapshot.user.email, keys };
-  const session = await createVaultSession(dependencies, account);
+  const session = await openOfflineSession(platform, options.userId);
 
   return {
     ...session,

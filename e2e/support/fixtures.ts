@@ -26,10 +26,23 @@ interface Fixtures {
   createContext(options?: BrowserContextOptions): Promise<BrowserContext>;
 }
 
-async function openApp(context: BrowserContext): Promise<Page> {
+async function openApp(context: BrowserContext, path = '/'): Promise<Page> {
   const page = await context.newPage();
-  await page.goto('/');
+  await page.goto(path);
   return page;
+}
+
+/** `dev/web/main.tsx` copies `entries` into the browser's storage, on the first load only. */
+export async function openAppWithStorage(
+  context: BrowserContext,
+  entries: Iterable<[string, string]>,
+  path?: string,
+): Promise<Page> {
+  const remainingEntries = [...entries];
+  await context.exposeFunction('takeInitialStorage', () =>
+    Object.fromEntries(remainingEntries.splice(0)),
+  );
+  return openApp(context, path);
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -61,15 +74,7 @@ export const test = baseTest.extend<Fixtures>({
     await provide(async (login, options) => {
       const device = await restoreTestAccount(server, login, { kind: 'browser' });
       device.account.lockApp();
-      const { values } = device.platform.storage;
-      const context = await createContext(options);
-      // `dev/web/main.tsx` copies these entries into the browser's storage, on the first load only.
-      await context.exposeFunction('takeInitialStorage', () => {
-        const entries = Object.fromEntries(values);
-        values.clear();
-        return entries;
-      });
-      return openApp(context);
+      return openAppWithStorage(await createContext(options), device.platform.storage.values);
     });
   },
 
