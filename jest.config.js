@@ -8,17 +8,19 @@ const nodeProject = {
 };
 
 const nativeProject = {
+  // Projects with the same id use the same transform cache.
+  id: 'react-native',
   preset: '@react-native/jest-preset',
   modulePathIgnorePatterns: IGNORED_DIRECTORIES,
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/jest/setUpNativeTests.js'],
   transform: {
-    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.(m?js|tsx?)$': '<rootDir>/testing/jest/babelTransformer.js',
     '\\.(png|jpg|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!react-native|@react-native|@react-navigation|@shopify/flash-list|@scure|@noble|@exodus)',
+    '/node_modules/(?!react-native|@react-native|@react-navigation|@shopify/flash-list|@?firebase/|@scure|@noble|@exodus)',
   ],
 };
 
@@ -28,6 +30,8 @@ function createPhoneProject(platform) {
     ...nativeProject,
     displayName: platform,
     testMatch: ['**/*.phone.test.tsx'],
+    // The in-process server imports uuid, which the preset would resolve to its browser build.
+    moduleNameMapper: { '^uuid$': require.resolve('uuid') },
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     setupFilesAfterEnv: [
       ...nativeProject.setupFilesAfterEnv,

@@ -6,7 +6,7 @@ import {
   signInWithCustomToken,
   signOut,
 } from 'firebase/auth';
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 
 import { convertToJsonValue, FUNCTIONS_REGION } from '../domain/operations/transport';
 import type { Connectivity } from '../platform/types';
@@ -26,15 +26,24 @@ export interface FirebaseApiOptions {
   appName?: string;
 }
 
+/**
+ * The SDK cannot build this URL on a phone. It treats a region as a custom domain unless
+ * `new URL(region)` throws, and React Native's `URL` accepts any string.
+ */
+function getCallableUrl({ config: { projectId }, emulators }: FirebaseApiOptions): string {
+  return emulators === undefined
+    ? `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net/callOperation`
+    : `http://${emulators.host}:${emulators.ports.functions}/${projectId}/${FUNCTIONS_REGION}/callOperation`;
+}
+
 export function createFirebaseApi(options: FirebaseApiOptions): ServerApi {
   const { config, persistence, connectivity, emulators, appName } = options;
   const app = initializeApp(config, appName);
   const auth = initializeAuth(app, { persistence });
-  const functions = getFunctions(app, FUNCTIONS_REGION);
+  const functions = getFunctions(app);
   if (emulators !== undefined) {
     const { host, ports } = emulators;
     connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-    connectFunctionsEmulator(functions, host, ports.functions);
   }
 
   // The Firestore SDK is large and is not needed before the first unlock.
@@ -49,7 +58,10 @@ export function createFirebaseApi(options: FirebaseApiOptions): ServerApi {
     callOperation: (operation, input) =>
       runRequest(async () => {
         type Output = Required<typeof operation>['outputType'];
-        const sendRequest = httpsCallable<unknown, Output>(functions, 'callOperation');
+        const sendRequest = httpsCallableFromURL<unknown, Output>(
+          functions,
+          getCallableUrl(options),
+        );
         const reply = await sendRequest({ name: operation.name, input: convertToJsonValue(input) });
         return reply.data;
       }),
