@@ -4,6 +4,7 @@ import { chromiumLaunchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   globalSetup: require.resolve('./e2e/support/serveWebApp'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -15,7 +15,8 @@ function createPhoneState() {
   return {
     appState: 'active' as AppStateStatus,
     isConnected: true as boolean | null,
-    elapsedRealtime: 1_000_000,
+    /** The time since boot follows `Date.now()`. */
+    bootTime: Date.now() - 1_000_000,
     /** AsyncStorage's databases, by name. */
     databases: new Map<string, Map<string, string>>(),
     /** By absolute path. */

@@ -67,7 +67,7 @@ export const fakeBiometricsModule = {
 };
 
 export const fakeDeviceModule: Spec = {
-  getElapsedRealtime: () => fakePhone.elapsedRealtime,
+  getElapsedRealtime: () => Date.now() - fakePhone.bootTime,
   getCancelLabel: () => 'Cancel',
   setScreenshotsBlocked(isBlocked) {
     fakePhone.areScreenshotsBlocked = isBlocked;

@@ -2,8 +2,10 @@
  * Runs before each `*.phone.test.tsx`. The adapters and the libraries' own JavaScript run for real,
  * over fakes of the native modules.
  */
+import { configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 
+import { fakeNitroModules } from './fakeCryptoObjects';
 import {
   fakeDocumentPickerModule,
   fakeImagePickerModule,
@@ -11,10 +13,14 @@ import {
   fakeShareModule,
 } from './fakeFileModules';
 import { fakeBlobUtilModule } from './fakeFileSystem';
-import { fakeQuickCrypto, fakeVisionCamera } from './fakeNitroLibraries';
+import { FakeModal } from './FakeModal';
 import { resetFakePhone } from './fakePhone';
 import { fakeBiometricsModule, fakeDeviceModule, fakeKeychainModule } from './fakeSecurityModules';
 import { fakeAppState, fakeSystemModules } from './fakeSystemModules';
+import { fakeVisionCamera } from './fakeVisionCamera';
+
+// Jest shares Node's `Uint8Array` but not its `ArrayBuffer`, which breaks `instanceof`.
+globalThis.ArrayBuffer = new Uint8Array().buffer.constructor as ArrayBufferConstructor;
 
 Object.assign(NativeModules, fakeSystemModules, {
   ImagePicker: fakeImagePickerModule,
@@ -28,10 +34,15 @@ Object.assign(NativeModules, fakeSystemModules, {
 });
 
 jest.doMock('react-native/Libraries/AppState/AppState', () => ({ default: fakeAppState }));
-jest.doMock('react-native-quick-crypto', () => fakeQuickCrypto);
+jest.doMock('react-native/Libraries/Modal/Modal', () => ({ default: FakeModal }));
+jest.doMock('react-native-nitro-modules', () => fakeNitroModules);
 jest.doMock('react-native-vision-camera', () => fakeVisionCamera);
 jest.doMock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
 
+// The app talks to the Firestore emulator, so a `findBy` query can need more than the default 1 s.
+configure({ asyncUtilTimeout: 20_000 });
+
 beforeEach(resetFakePhone);
+afterEach(() => jest.restoreAllMocks());

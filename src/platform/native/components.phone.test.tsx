@@ -80,7 +80,7 @@ describe('DatePicker', () => {
 });
 
 test('RootProvider hides the splash screen', () => {
-  render(<RootProvider />);
+  renderWithProviders(<RootProvider />);
 
   expect(fakePhone.isSplashVisible).toBe(false);
 });

@@ -92,7 +92,7 @@ test('reports the background, but not a system prompt, as leaving the foreground
 });
 
 test('takes the monotonic time from the clock that counts deep sleep', () => {
-  fakePhone.elapsedRealtime = 42;
+  jest.spyOn(Date, 'now').mockReturnValue(fakePhone.bootTime + 42);
 
   expect(platform.clock.getMonotonicTime()).toBe(42);
 });

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import Clipboard from '@react-native-clipboard/clipboard';
 import HapticFeedback from 'react-native-haptic-feedback';
 import InAppReview from 'react-native-in-app-review';
@@ -63,6 +64,8 @@ export function createNativePlatform(): PlatformDependencies {
       RootProvider,
       FormScrollView,
       KeyboardStickyView,
+      // The native stack moves the focus itself.
+      FocusScope: Fragment,
       KeyboardAvoidingView,
       DatePicker,
       CameraCapture,
