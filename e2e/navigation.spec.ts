@@ -86,3 +86,22 @@ test('a name changed in Settings shows on the profile', async ({ server, openUnl
 
   await expect(page.getByRole('button', { name: 'Change your name, Meera Nair' })).toBeVisible();
 });
+
+test('a long list stays virtualised under another screen', async ({ server, openUnlockedPage }) => {
+  const meera = await createTestAccount(server);
+  const loan = createTestItemContent({
+    kind: 'liability',
+    category: 'loan',
+    payload: { title: 'Gold loan' },
+  });
+  const loans = Array.from({ length: 40 }, () => loan);
+  await addItems(meera, loans);
+  const page = await openUnlockedPage(meera);
+  await page.getByRole('tab', { name: 'Liabilities' }).click();
+
+  await page.getByText('Gold loan').first().click();
+  await page.getByRole('button', { name: 'Edit', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeVisible();
+  expect(await page.getByText('Gold loan').count()).toBeLessThan(loans.length);
+});

@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO } from 'date-fns/formatISO';
 import * as z from 'zod';
 
 import type { Language } from './language';
@@ -60,7 +60,7 @@ export function formatCalendarDate(date: CalendarDate, language: Language): stri
 
 /** The date at `timestamp` in the device's time zone. */
 export function getLocalDate(timestamp: Timestamp): CalendarDate {
-  return lightFormat(timestamp, 'yyyy-MM-dd');
+  return formatISO(timestamp, { representation: 'date' });
 }
 
 /** Negative when `to` is earlier. Both dates parse as UTC, which has no daylight saving. */

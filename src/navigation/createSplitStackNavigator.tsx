@@ -16,14 +16,15 @@ import {
   type NativeStackNavigatorProps,
   type NativeStackTypeBag,
 } from '@react-navigation/native-stack';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../components';
 import { DetailPaneContext } from '../components/layout/ScreenFrame';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useThemedStyles, type AppTheme } from '../theme';
+import { Scene } from './Scene';
 import { DetailParamsContext } from './selectedDetail';
 import { createSplitStackRouter } from './splitStackRouter';
 import { parseTabName, TAB_APPEARANCES, type TabName } from './tabs';
@@ -37,6 +38,27 @@ function EmptyDetailPane({ tabName }: { tabName: TabName }) {
     />
   );
 }
+
+type StackViewProps = ComponentProps<typeof NativeStackView>;
+
+/**
+ * In a browser the stack gives a screen under an opaque one `display: none`. FlashList then measures
+ * rows of height 0 and renders them all. Under a transparent one it keeps its layout.
+ */
+function BrowserStackView({ descriptors, ...props }: StackViewProps) {
+  const activeKey = props.state.routes[props.state.index]?.key;
+  const transparentDescriptors: StackViewProps['descriptors'] = {};
+  for (const [key, descriptor] of Object.entries(descriptors)) {
+    transparentDescriptors[key] = {
+      ...descriptor,
+      options: { ...descriptor.options, presentation: 'transparentModal' },
+      render: () => <Scene isActive={key === activeKey}>{descriptor.render()}</Scene>,
+    };
+  }
+  return <NativeStackView {...props} descriptors={transparentDescriptors} />;
+}
+
+const StackView = Platform.OS === 'web' ? BrowserStackView : NativeStackView;
 
 function SplitStackNavigator(props: NativeStackNavigatorProps) {
   const styles = useThemedStyles(createStyles);
@@ -79,7 +101,7 @@ function SplitStackNavigator(props: NativeStackNavigatorProps) {
       )}
       <DetailPaneContext value={isWideLayout}>
         <View style={styles.stackPane}>
-          <NativeStackView {...{ state, navigation, describe }} descriptors={stackDescriptors} />
+          <StackView {...{ state, navigation, describe }} descriptors={stackDescriptors} />
         </View>
       </DetailPaneContext>
     </View>,
