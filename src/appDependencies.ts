@@ -17,7 +17,7 @@ import type {
 } from './platform/types';
 import type { StoreClient } from './services/billing/billingService';
 
-export interface AppConfig {
+interface AppConfig {
   appVersion: string;
   /** Null when not configured, which hides the control that would open it. */
   storeListingUrl: string | null;

@@ -4,7 +4,7 @@ import type { StoreClient } from '../../src/services/billing/billingService';
 import { formatFakeReceipt } from './fakeReceipt';
 
 export const STORE_BEHAVIORS = ['working', 'cancelled', 'refused', 'unreachable'] as const;
-export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
+type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
 
 export interface FakeStoreClient extends StoreClient {
   behavior: StoreBehavior;

@@ -14,12 +14,13 @@ import type {
   MutationResultRecord,
   VaultRecord,
 } from '../../src/domain/records';
-import type { ShareGrant, ShareRecord } from '../../src/domain/shareRecords';
+import type { ShareEvent, ShareGrant, ShareRecord } from '../../src/domain/shareRecords';
 import type {
   AccountCredentialRecord,
   DeviceRecord,
   SignInCodeRecord,
 } from './account/accountRecords';
+import type { BlobRecord, ChunkRecord } from './documents/blobRecords';
 
 /** The typed collections. `firestore.rules` denies clients whatever it does not name. */
 export function getCollections(firestore: Firestore) {
@@ -42,7 +43,18 @@ export function getCollections(firestore: Firestore) {
     itemVersions: getCollection<ItemVersionRecord>('itemVersions'),
     mutationResults: getCollection<MutationResultRecord>('mutationResults'),
     documents: getCollection<DocumentRecord>('documents'),
+    documentBlobs: getCollection<BlobRecord>('documentBlobs'),
     shares: getCollection<ShareRecord>('shares'),
     shareGrants: getCollection<ShareGrant>('shareGrants'),
   };
+}
+
+export function getChunkCollection(firestore: Firestore, blobId: string) {
+  const collection = getCollections(firestore).documentBlobs.doc(blobId).collection('chunks');
+  return collection as CollectionReference<ChunkRecord, ChunkRecord>;
+}
+
+export function getShareEventCollection(firestore: Firestore, shareId: string) {
+  const collection = getCollections(firestore).shares.doc(shareId).collection('events');
+  return collection as CollectionReference<ShareEvent, ShareEvent>;
 }

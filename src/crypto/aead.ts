@@ -4,7 +4,7 @@ import type { Bytes, CryptoProvider } from '../platform/types';
 import type { SymmetricKey } from './keyTypes';
 
 export const KEY_LENGTH = 32;
-export const NONCE_LENGTH = 12;
+const NONCE_LENGTH = 12;
 const FORMAT_VERSION = 1;
 
 /** A purpose label, then the values that bind a ciphertext to its position. */

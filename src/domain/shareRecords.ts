@@ -1,7 +1,7 @@
 import { type Base64, MINUTE_MS, type Timestamp } from './primitives';
 import type { EncryptedRecord, RecordType } from './records';
 
-export type ShareScope = 'items' | 'full_vault';
+type ShareScope = 'items' | 'full_vault';
 export type SharePermission = 'view' | 'edit';
 export type ShareState = 'pending' | 'active' | 'declined' | 'revoked';
 
@@ -19,7 +19,7 @@ export interface ShareTerms {
   access_delay_days: AccessDelayDays | null;
 }
 
-export interface PeerIdentity {
+interface PeerIdentity {
   user_id: string;
   name: string;
   public_key: Base64;

@@ -12,7 +12,7 @@ export interface Argon2Parameters {
   outputLength: number;
 }
 
-export interface ByteCodec {
+interface ByteCodec {
   encodeBase64(bytes: Uint8Array): Base64;
   decodeBase64(text: Base64): Bytes;
   encodeUtf8(text: string): Bytes;

@@ -10,7 +10,7 @@ import { planRestore } from '../services/backup/restorePlan';
 import type { TransferOptions } from '../services/documents/documentTypes';
 import { useAppServices, useVaultSession } from './appContext';
 
-export type TaskState<Result> =
+type TaskState<Result> =
   | { status: 'idle' | 'cancelled' }
   | { status: 'running'; percent: number }
   | { status: 'done'; result: Result }

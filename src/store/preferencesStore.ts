@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { showToast } from '../components/feedback/Toast';
+import { showErrorToast } from '../components/feedback/Toast';
 import type { Language } from '../domain/language';
-import { getErrorMessage } from '../i18n/errorMessages';
 import type { Preferences, PreferencesState } from '../services/preferences/preferencesTypes';
 import { useAppServices } from './appContext';
 
@@ -21,7 +20,7 @@ export function usePreferenceActions() {
   return {
     updatePreferences: (changes: Partial<Preferences>): void => {
       preferences.updatePreferences(changes).catch((error: unknown) => {
-        showToast(getErrorMessage(t, error), { tone: 'error' });
+        showErrorToast(t, error);
       });
     },
   };

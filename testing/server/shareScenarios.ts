@@ -6,7 +6,6 @@ import {
 } from '../../src/domain/operations/syncOperations';
 import type { ShareRecord, ShareTerms } from '../../src/domain/shareRecords';
 import type { ShareView } from '../../src/services/sharing/sharingTypes';
-import { createNewDocument } from '../documentFactory';
 import { createTestItemContent } from '../itemFactory';
 import { createTestAccount, type SignedInDevice } from './testDevice';
 import type { TestServer } from './testServer';
@@ -38,15 +37,6 @@ export async function createSharingFamily(server: TestServer, terms: Partial<Sha
   const shareId = await createActiveShare(owner, grantee, { item_ids: [savingsId], ...terms });
   await syncDevices(owner);
   return { ...family, shareId };
-}
-
-/** Uploads a document and syncs. Resolves to its id. */
-export async function addDocument(owner: SignedInDevice, itemIds: string[]): Promise<string> {
-  const document = createNewDocument({ item_ids: itemIds });
-  await owner.session.documents.addDocument(document);
-  await owner.session.documents.flushUploads();
-  await syncDevices(owner);
-  return document.id;
 }
 
 /** Queues an edit of the version that `device` has. */

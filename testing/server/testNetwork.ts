@@ -1,9 +1,9 @@
 import { AppError } from '../../src/domain/errors';
 import type { Connectivity } from '../../src/platform/types';
 
-export type NetworkFault = 'drop_request' | 'lose_reply' | 'duplicate_request';
+type NetworkFault = 'drop_request' | 'lose_reply' | 'duplicate_request';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   name: string;
   input: unknown;
 }

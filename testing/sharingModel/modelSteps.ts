@@ -1,6 +1,8 @@
 import type { ShareTerms } from '../../src/domain/shareRecords';
+import { createNewDocument } from '../documentFactory';
 import { createTestItemContent } from '../itemFactory';
-import { addDocument, renameItem, syncDevices } from '../server/shareScenarios';
+import { addDocument } from '../server/documentScenarios';
+import { renameItem, syncDevices } from '../server/shareScenarios';
 import type { SignedInDevice } from '../server/testDevice';
 import type { SeededRandom } from './seededRandom';
 import { listItemIds, listReadableIds, type ModelShare, type SharingModel } from './sharingModel';
@@ -66,7 +68,7 @@ export function listVaultSteps(world: ModelWorld): ModelStep[] {
 
   async function attachDocument(owner: SignedInDevice) {
     const links = random.pickSubset(itemIds);
-    model.documents.set(await addDocument(owner, links), links);
+    model.documents.set(await addDocument(owner, createNewDocument({ item_ids: links })), links);
   }
 
   async function editItem(owner: SignedInDevice, title: string) {

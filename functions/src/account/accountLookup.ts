@@ -3,7 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { UserRecord } from '../../../src/domain/accountRecords';
 import type { Base64 } from '../../../src/domain/primitives';
 import { getCollections } from '../database';
-import { areHashesEqual, computeHash } from './hashes';
+import { areHashesEqual, computeHash } from '../hashes';
 
 /** The record exists only while the address has an account that is not deleted. */
 export function getAddressReference(firestore: Firestore, email: string) {

@@ -8,10 +8,10 @@ import { registerAccountOperation } from '../../../src/domain/operations/account
 import type { Base64, Timestamp } from '../../../src/domain/primitives';
 import { getCollections } from '../database';
 import { definePublicHandler } from '../defineHandler';
+import { computeHash } from '../hashes';
 import { writeSyncSignals } from '../notifications/writeNotifications';
 import { readAddressShares, writeSharesForNewAccount } from '../sharing/accountShares';
 import { findUserByAuthKey, getAddressReference, readAddressUsers } from './accountLookup';
-import { computeHash } from './hashes';
 import { createSignInReply } from './signInReply';
 import { verifySignInTicket } from './signInTicket';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { registerDeviceOperation } from '../../../src/domain/operations/accountOperations';
 import { getCollections } from '../database';
 import { defineHandler } from '../defineHandler';
-import { computeHash } from './hashes';
+import { computeHash } from '../hashes';
 
 export const registerDevice = defineHandler(
   registerDeviceOperation,

@@ -6,7 +6,7 @@ import {
 import { getLockoutDuration } from '../../../src/domain/pinPolicy';
 import { getCollections } from '../database';
 import { definePublicHandler, loadCaller } from '../defineHandler';
-import { areHashesEqual, computeHash } from './hashes';
+import { areHashesEqual, computeHash } from '../hashes';
 
 /** Needs no session, so that a browser whose session was lost can still open its queued edits. */
 export const releaseDeviceSecret = definePublicHandler(

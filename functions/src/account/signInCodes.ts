@@ -2,8 +2,8 @@ import { AppError } from '../../../src/domain/errors';
 import { DAY_MS, MINUTE_MS, type Timestamp } from '../../../src/domain/primitives';
 import type { ServerDependencies } from '../context';
 import { getCollections } from '../database';
+import { computeKeyedHash } from '../hashes';
 import type { RateWindow } from './accountRecords';
-import { computeKeyedHash } from './hashes';
 
 interface RateLimit {
   maxCount: number;

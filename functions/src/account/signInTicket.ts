@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { AppError } from '../../../src/domain/errors';
 import { MINUTE_MS } from '../../../src/domain/primitives';
 import type { ServerDependencies } from '../context';
-import { areHashesEqual, computeKeyedHash } from './hashes';
+import { areHashesEqual, computeKeyedHash } from '../hashes';
 
 /** Long enough to copy 24 words by hand. */
 const TICKET_LIFETIME_MS = 60 * MINUTE_MS;

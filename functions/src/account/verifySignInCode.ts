@@ -2,8 +2,8 @@ import { AppError } from '../../../src/domain/errors';
 import { verifySignInCodeOperation } from '../../../src/domain/operations/accountOperations';
 import type { ServerDependencies } from '../context';
 import { definePublicHandler } from '../defineHandler';
+import { areHashesEqual } from '../hashes';
 import { getAddressReference } from './accountLookup';
-import { areHashesEqual } from './hashes';
 import {
   assertBelowLimit,
   FAILURE_LIMIT,

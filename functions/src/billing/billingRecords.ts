@@ -7,9 +7,9 @@ import {
   type PlanEntitlement,
 } from '../../../src/domain/plans';
 import type { Timestamp } from '../../../src/domain/primitives';
-import { computeKeyedHash } from '../account/hashes';
 import type { CallerContext } from '../context';
 import { getCollections } from '../database';
+import { computeKeyedHash } from '../hashes';
 
 export interface BillingRecords {
   entitlement: PlanEntitlement;

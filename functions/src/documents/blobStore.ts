@@ -1,5 +1,5 @@
 /** The only code that touches document content: `documentBlobs/{id}` and its `chunks`. */
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import {
   CHUNK_OVERHEAD_BYTES,
@@ -8,34 +8,11 @@ import {
 } from '../../../src/domain/documents/chunkLayout';
 import { AppError } from '../../../src/domain/errors';
 import { DAY_MS, type Timestamp } from '../../../src/domain/primitives';
+import { getChunkCollection, getCollections } from '../database';
+import type { BlobRecord } from './blobRecords';
 
 /** An upload with no new chunk for this long is abandoned. Its device can start it again. */
 export const ABANDONED_UPLOAD_AGE_MS = DAY_MS;
-
-export interface BlobRecord {
-  id: string;
-  vault_id: string;
-  format_version: 1;
-  /** `uploading` counts toward the vault's limit. `released` only awaits deletion. */
-  state: 'uploading' | 'stored' | 'released';
-  size_bytes: number;
-  stored_chunk_count: number;
-  /** When the purge deletes the blob. Null while a document refers to it. */
-  expires_at: Timestamp | null;
-}
-
-interface ChunkRecord {
-  ciphertext: Buffer;
-}
-
-function getBlobs(firestore: Firestore) {
-  return firestore.collection('documentBlobs') as CollectionReference<BlobRecord, BlobRecord>;
-}
-
-function getChunks(firestore: Firestore, blobId: string) {
-  const chunks = getBlobs(firestore).doc(blobId).collection('chunks');
-  return chunks as CollectionReference<ChunkRecord, ChunkRecord>;
-}
 
 /** Resolves to null if the blob does not exist. Rejects if it belongs to another vault. */
 export async function readBlob(
@@ -44,7 +21,8 @@ export async function readBlob(
   vaultId: string,
   blobId: string,
 ): Promise<BlobRecord | null> {
-  const blob = (await transaction.get(getBlobs(firestore).doc(blobId))).data() ?? null;
+  const blob =
+    (await transaction.get(getCollections(firestore).documentBlobs.doc(blobId))).data() ?? null;
   if (blob !== null && blob.vault_id !== vaultId) {
     throw new AppError('permission_denied', `Blob ${blobId} is not in vault ${vaultId}`);
   }
@@ -57,7 +35,7 @@ export function createBlob(
   fields: Pick<BlobRecord, 'id' | 'vault_id' | 'size_bytes'>,
   now: Timestamp,
 ): void {
-  transaction.create(getBlobs(firestore).doc(fields.id), {
+  transaction.create(getCollections(firestore).documentBlobs.doc(fields.id), {
     ...fields,
     format_version: 1,
     state: 'uploading',
@@ -86,15 +64,18 @@ export function appendChunk(
       `Chunk ${chunkIndex} of ${ciphertext.length} bytes does not fit size_bytes ${blob.size_bytes}`,
     );
   }
-  transaction.set(getChunks(firestore, blob.id).doc(String(chunkIndex)), { ciphertext });
-  transaction.update(getBlobs(firestore).doc(blob.id), {
+  transaction.set(getChunkCollection(firestore, blob.id).doc(String(chunkIndex)), { ciphertext });
+  transaction.update(getCollections(firestore).documentBlobs.doc(blob.id), {
     stored_chunk_count: chunkIndex + 1,
     expires_at: now + ABANDONED_UPLOAD_AGE_MS,
   });
 }
 
 export function markBlobStored(firestore: Firestore, transaction: Transaction, blobId: string) {
-  transaction.update(getBlobs(firestore).doc(blobId), { state: 'stored', expires_at: null });
+  transaction.update(getCollections(firestore).documentBlobs.doc(blobId), {
+    state: 'stored',
+    expires_at: null,
+  });
 }
 
 /** The chunks of a 10 MB blob exceed one transaction's size limit, so `deleteBlob` follows later. */
@@ -104,7 +85,10 @@ export function markBlobReleased(
   blobId: string,
   now: Timestamp,
 ): void {
-  transaction.update(getBlobs(firestore).doc(blobId), { state: 'released', expires_at: now });
+  transaction.update(getCollections(firestore).documentBlobs.doc(blobId), {
+    state: 'released',
+    expires_at: now,
+  });
 }
 
 export async function readChunk(
@@ -112,22 +96,25 @@ export async function readChunk(
   blobId: string,
   chunkIndex: number,
 ): Promise<Buffer | null> {
-  const snapshot = await getChunks(firestore, blobId).doc(String(chunkIndex)).get();
+  const snapshot = await getChunkCollection(firestore, blobId).doc(String(chunkIndex)).get();
   return snapshot.data()?.ciphertext ?? null;
 }
 
 /** Deletes the record last, so that the next purge finds a blob whose deletion was interrupted. */
 export async function deleteBlob(firestore: Firestore, blobId: string): Promise<void> {
-  await firestore.recursiveDelete(getChunks(firestore, blobId));
-  await getBlobs(firestore).doc(blobId).delete();
+  await firestore.recursiveDelete(getChunkCollection(firestore, blobId));
+  await getCollections(firestore).documentBlobs.doc(blobId).delete();
 }
 
 export async function listExpiredBlobs(firestore: Firestore, now: Timestamp) {
-  const query = getBlobs(firestore).where('expires_at', '<=', now);
+  const query = getCollections(firestore).documentBlobs.where('expires_at', '<=', now);
   return (await query.get()).docs.map(snapshot => snapshot.data());
 }
 
 export async function listVaultBlobIds(firestore: Firestore, vaultId: string): Promise<string[]> {
-  const result = await getBlobs(firestore).where('vault_id', '==', vaultId).select().get();
+  const result = await getCollections(firestore)
+    .documentBlobs.where('vault_id', '==', vaultId)
+    .select()
+    .get();
   return result.docs.map(snapshot => snapshot.id);
 }

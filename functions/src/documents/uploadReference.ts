@@ -1,16 +1,13 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-
 import { AppError } from '../../../src/domain/errors';
 import { MINUTE_MS } from '../../../src/domain/primitives';
 import type { CallerContext } from '../context';
+import { areHashesEqual, computeKeyedHash } from '../hashes';
 
 export const UPLOAD_REFERENCE_LIFETIME_MS = 10 * MINUTE_MS;
 
 function formatReference(context: CallerContext, blobId: string, expiresAt: number): string {
-  const signature = createHmac('sha256', context.getSigningSecret())
-    .update(JSON.stringify(['upload_reference', context.caller.id, blobId, expiresAt]))
-    .digest('base64url');
-  return `${blobId}.${expiresAt}.${signature}`;
+  const claims = `${blobId}.${expiresAt}`;
+  return `${claims}.${computeKeyedHash(context, 'upload_reference', context.caller.id, claims)}`;
 }
 
 /** Lets the caller, and nobody else, add chunks to one blob for a short time. */
@@ -22,9 +19,7 @@ export function createUploadReference(context: CallerContext, blobId: string): s
 export function verifyUploadReference(context: CallerContext, reference: string): string {
   const [blobId = '', expiryText] = reference.split('.');
   const expiresAt = Number(expiryText);
-  const expected = Buffer.from(formatReference(context, blobId, expiresAt));
-  const actual = Buffer.from(reference);
-  if (actual.length !== expected.length || !timingSafeEqual(actual, expected)) {
+  if (!areHashesEqual(reference, formatReference(context, blobId, expiresAt))) {
     throw new AppError('permission_denied', 'upload_reference has an invalid signature');
   }
   if (expiresAt <= context.getTime()) {

@@ -1,7 +1,7 @@
 import { getShareEventsOperation } from '../../../src/domain/operations/shareOperations';
+import { getShareEventCollection } from '../database';
 import { defineHandler } from '../defineHandler';
 import { readCallerShare } from './shareChange';
-import { getShareEventCollection } from './shareEvents';
 
 const MAX_EVENT_COUNT = 200;
 

@@ -10,7 +10,7 @@ import {
 export type RecordRole = 'owner' | 'editor' | 'viewer';
 
 /** The shares whose grantee can read `record` at `now`. A closed emergency share is not one. */
-export function getHoldingShares(
+function getHoldingShares(
   shares: ShareRecord[],
   record: ShareableRecord,
   now: Timestamp,

@@ -21,7 +21,7 @@ export interface ShareChange {
   notification?: NotificationType;
 }
 
-export function getShareParty(share: ShareRecord, user: UserRecord): ShareParty | null {
+function getShareParty(share: ShareRecord, user: UserRecord): ShareParty | null {
   if (share.vault_id === user.id) {
     return 'owner';
   }
@@ -120,7 +120,7 @@ export function changeShare(
   });
 }
 
-export function assertShareOpen(share: ShareRecord): void {
+function assertShareOpen(share: ShareRecord): void {
   if (!isShareOpen(share)) {
     throw new AppError('share_ended', `Share ${share.id} is ${share.state}`);
   }

@@ -1,12 +1,7 @@
-import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { ShareEvent, ShareRecord } from '../../../src/domain/shareRecords';
-import { getCollections } from '../database';
-
-export function getShareEventCollection(firestore: Firestore, shareId: string) {
-  const collection = getCollections(firestore).shares.doc(shareId).collection('events');
-  return collection as CollectionReference<ShareEvent, ShareEvent>;
-}
+import { getShareEventCollection } from '../database';
 
 export function writeShareEvent(
   firestore: Firestore,

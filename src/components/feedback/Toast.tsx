@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, {
@@ -8,6 +9,7 @@ import FlashMessage, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { reportVisibleError } from '../../hooks/visibleErrors';
+import { getErrorMessage } from '../../i18n/errorMessages';
 import { useDependencies } from '../../store/appContext';
 import {
   MIN_TOUCH_SIZE,
@@ -43,6 +45,10 @@ export function showToast(message: string, { tone = 'success', action }: ToastOp
     duration: action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
     renderCustomContent: () => <Toast message={message} tone={tone} action={action} />,
   });
+}
+
+export function showErrorToast(t: TFunction, error: unknown): void {
+  showToast(getErrorMessage(t, error), { tone: 'error' });
 }
 
 function Toast({ message, tone = 'success', action }: ToastOptions & { message: string }) {

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '../basic/Icon';
 import { Touchable } from '../basic/Touchable';
 import { RowContent } from '../lists/RowContent';
 
-export interface ChoiceOption<Value> {
+interface ChoiceOption<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -22,7 +22,7 @@ export function Line({ d, color, width = 4 }: { d: string; color: string; width?
 }
 
 /** Centred on `x`, `y`. */
-export function RupeeSign({ x, y, color }: Position & { color: string }) {
+function RupeeSign({ x, y, color }: Position & { color: string }) {
   return (
     <G transform={`translate(${x} ${y})`}>
       <Line d="M-6 -8H6M-6 -3.5H6M-3 -8C4.5 -8 4.5 1.5 -5 1.5L3 9" color={color} width={2.4} />

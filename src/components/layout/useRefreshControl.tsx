@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, RefreshControl } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { useAppTheme } from '../../theme';
-import { showToast } from '../feedback/Toast';
+import { showErrorToast } from '../feedback/Toast';
 
 export type RefreshHandler = () => Promise<unknown>;
 
@@ -14,7 +13,7 @@ export function useRefreshControl(onRefresh: RefreshHandler | undefined) {
   const { colors } = useAppTheme();
   const refresh = useAsyncAction(async () =>
     onRefresh?.().catch((error: unknown) => {
-      showToast(getErrorMessage(t, error), { tone: 'error' });
+      showErrorToast(t, error);
     }),
   );
   if (!onRefresh || Platform.OS === 'web') {

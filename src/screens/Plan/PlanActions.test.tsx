@@ -2,7 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeStoreClient } from '../../../dev/billing/fakeStoreClient';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
-import type { ServerApi } from '../../api/serverApi';
 import { AppError } from '../../domain/errors';
 import { OfflineContext } from '../../hooks/useIsOffline';
 import { createBillingService } from '../../services/billing/createBillingService';
@@ -12,7 +11,7 @@ import { PlanActions } from './PlanActions';
 function renderActions({ isOffline = false, hasStore = true } = {}) {
   const storeClient = createFakeStoreClient();
   const callOperation = jest.fn().mockRejectedValue(new AppError('purchase_refused', 'Refused'));
-  const billing = createBillingService({ callOperation } as unknown as ServerApi, storeClient);
+  const billing = createBillingService({ callOperation }, storeClient);
   const options: BillingOptions = {
     status: { plan: 'free', trial_ends_at: null, expires_at: null, can_start_trial: true },
     offer: hasStore ? { priceText: '₹999', period: 'year' } : null,

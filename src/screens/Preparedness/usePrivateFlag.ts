@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components';
-import { getErrorMessage } from '../../i18n/errorMessages';
+import { showErrorToast } from '../../components';
 import { usePrivateStateActions, usePrivateStateStore } from '../../store/privateStateStore';
 
 /** A flag that only this account's devices see. A failed write shows a toast. */
@@ -15,7 +14,7 @@ export function usePrivateFlag(
 
   function setFlag(value: boolean, onStored?: () => void) {
     setValue(section, key, value ? true : null).then(onStored, (error: unknown) =>
-      showToast(getErrorMessage(t, error), { tone: 'error' }),
+      showErrorToast(t, error),
     );
   }
   return { isSet, setFlag };

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, Notice, showToast } from '../../components';
+import { ConfirmDialog, Notice, showErrorToast } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { useAccountActions } from '../../store/accountStore';
 
 interface SignOutDialogProps {
@@ -17,7 +16,7 @@ export function SignOutDialog({ isVisible, warning, onCancel }: SignOutDialogPro
   const { signOut } = useAccountActions();
   // Signing out unmounts this dialog, so a failure has to be a toast.
   const action = useAsyncAction(() =>
-    signOut().catch((error: unknown) => showToast(getErrorMessage(t, error), { tone: 'error' })),
+    signOut().catch((error: unknown) => showErrorToast(t, error)),
   );
   return (
     <ConfirmDialog

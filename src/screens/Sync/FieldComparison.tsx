@@ -7,7 +7,7 @@ import { radii, spacing, useAppTheme } from '../../theme';
 import { useDisplayContext } from '../Vault/hooks/useDisplayContext';
 import { listFieldDifferences } from './fieldDifferences';
 
-export interface ComparedVersion {
+interface ComparedVersion {
   heading: string;
   /** Who saved it and when, one line each. */
   details: string[];

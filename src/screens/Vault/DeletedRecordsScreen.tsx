@@ -7,6 +7,7 @@ import {
   ListRow,
   ListScreen,
   SectionHeader,
+  showErrorToast,
   showToast,
   SkeletonList,
   Text,
@@ -14,7 +15,6 @@ import {
 import { countRetentionDays } from '../../domain/items/softDeletion';
 import { SOFT_DELETE_RETENTION_DAYS } from '../../domain/limits';
 import type { VaultItem } from '../../domain/vaultContent';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId, useVaultActions, useVaultItems } from '../../store/vaultStore';
 import {
@@ -34,7 +34,7 @@ function DeletedItemRow({ item, dayCount }: { item: VaultItem; dayCount: number 
   function requestRestoration() {
     restoreItem(item.id).then(
       () => showToast(t('vault.deleted.restored', { title })),
-      (error: unknown) => showToast(getErrorMessage(t, error), { tone: 'error' }),
+      (error: unknown) => showErrorToast(t, error),
     );
   }
 

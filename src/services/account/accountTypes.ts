@@ -8,7 +8,7 @@ import type { ObservableState } from '../observableState';
 import type { VaultSession } from '../session/vaultSession';
 
 /** Decides what the app shows at its root. */
-export type AccountPhase =
+type AccountPhase =
   | { name: 'loading' }
   /** Covers a first sign-up, a second device and Forgot PIN. */
   | { name: 'onboarding' }
@@ -16,7 +16,7 @@ export type AccountPhase =
   | { name: 'unlocked'; session: VaultSession };
 
 /** `invalidated` means that the enrolled biometrics changed. The next PIN unlock enables it again. */
-export type BiometricStatus = 'disabled' | 'enabled' | 'invalidated';
+type BiometricStatus = 'disabled' | 'enabled' | 'invalidated';
 
 export interface AccountProfile {
   email: string;
@@ -45,7 +45,7 @@ export interface SignInTicket {
   hasAccount: boolean;
 }
 
-export interface RegistrationRequest {
+interface RegistrationRequest {
   ticket: SignInTicket;
   displayName: string;
   recoveryPhrase: string;

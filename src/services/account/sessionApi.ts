@@ -3,12 +3,12 @@ import { AppError, getErrorCode } from '../../domain/errors';
 import { renewSessionOperation } from '../../domain/operations/accountOperations';
 import type { Unsubscribe } from '../../platform/types';
 import { createMutex } from '../session/mutex';
-import type { UnlockedAccount } from '../session/sessionContext';
+import { assertSessionOpen, type UnlockedAccount } from '../session/sessionContext';
 
 interface SessionApiOptions {
   account: UnlockedAccount;
   getDeviceId(): Promise<string>;
-  isClosed(): boolean;
+  closeSignal: AbortSignal;
   onAccountDeleted(): void;
 }
 
@@ -18,25 +18,19 @@ export function createSessionApi(api: ServerApi, options: SessionApiOptions): Se
   const renewalMutex = createMutex();
   const resubscribeCallbacks = new Set<() => void>();
 
-  function assertOpen(): void {
-    if (options.isClosed()) {
-      throw new AppError('session_closed', 'The vault session is closed');
-    }
-  }
-
   async function renewSession(): Promise<void> {
     const reply = await api.callOperation(renewSessionOperation, {
       user_id: userId,
       device_id: await options.getDeviceId(),
       account_auth_key: keys.accountAuthKey,
     });
-    assertOpen();
+    assertSessionOpen(options.closeSignal);
     await api.signInWithToken(reply.custom_token);
     resubscribeCallbacks.forEach(resubscribe => resubscribe());
   }
 
   async function renewMissingSession(): Promise<void> {
-    assertOpen();
+    assertSessionOpen(options.closeSignal);
     if ((await api.getSignedInUserId()) !== userId) {
       await renewSession();
     }
@@ -60,7 +54,7 @@ export function createSessionApi(api: ServerApi, options: SessionApiOptions): Se
       return await sendWithRenewal(sendRequest);
     } catch (error) {
       const code = getErrorCode(error);
-      if (code === 'account_deleted' && !options.isClosed()) {
+      if (code === 'account_deleted' && !options.closeSignal.aborted) {
         options.onAccountDeleted();
       }
       // `unauthenticated` is retryable, so queued edits stay queued until the user signs in again.

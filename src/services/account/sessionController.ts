@@ -71,7 +71,7 @@ export function createSessionController(
     const sessionApi = createSessionApi(api, {
       account,
       getDeviceId: async () => (await records.getRecord()).device_id,
-      isClosed: () => closeSignal.aborted,
+      closeSignal,
       onAccountDeleted: () => callbacks.onAccountDeleted(),
     });
     const session = await createVaultSession({ ...dependencies, api: sessionApi }, account);

@@ -13,7 +13,7 @@ import type { VaultItem } from '../../domain/vaultContent';
 import type { VaultSession } from '../session/vaultSession';
 import type { OpenedBackup, StoredDocument } from './readBackup';
 
-export interface RestoreTarget {
+interface RestoreTarget {
   /** The id that the record has, or will have, in the own vault. */
   id: string;
   status: 'new' | 'present' | 'deleted';

@@ -9,7 +9,7 @@ import type { BillingStatus } from '../../domain/plans';
 import type { BillingService, StoreClient } from './billingService';
 
 export function createBillingService(
-  api: ServerApi,
+  api: Pick<ServerApi, 'callOperation'>,
   storeClient: StoreClient | null,
 ): BillingService {
   const listeners = new Set<(status: BillingStatus) => void>();

@@ -1,6 +1,5 @@
 import { createLinkProof } from '../../crypto/linkProof';
 import { encryptRecord } from '../../crypto/recordCipher';
-import { AppError } from '../../domain/errors';
 import type { SessionContext } from '../session/sessionContext';
 import type { ReplicaDocument } from '../sync/replicaTypes';
 import type { ChunkFiles } from './chunkFiles';
@@ -11,12 +10,6 @@ import type { DocumentCollaborators } from './documentTypes';
 export interface DocumentContext extends SessionContext, DocumentCollaborators {
   queues: DocumentQueues;
   chunkFiles: ChunkFiles;
-}
-
-export function assertSessionOpen({ closeSignal }: SessionContext): void {
-  if (closeSignal.aborted) {
-    throw new AppError('session_closed', 'The session closed during a document transfer');
-  }
 }
 
 export function findReplicaDocument(context: DocumentContext, vaultId: string, documentId: string) {

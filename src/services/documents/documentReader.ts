@@ -4,7 +4,8 @@ import { AppError } from '../../domain/errors';
 import { downloadDocumentChunkOperation } from '../../domain/operations/documentOperations';
 import type { VaultDocument } from '../../domain/vaultContent';
 import type { Bytes } from '../../platform/types';
-import { assertSessionOpen, type DocumentContext } from './documentContext';
+import { assertSessionOpen } from '../session/sessionContext';
+import type { DocumentContext } from './documentContext';
 import type { OpenedDocument, TransferOptions } from './documentTypes';
 import { assertNotAborted, createOpenedDocument } from './openedDocument';
 
@@ -41,7 +42,7 @@ async function downloadChunk(
   });
   const ciphertext = crypto.decodeBase64(reply.ciphertext);
   const plaintext = await cipher.decryptChunk(chunkIndex, ciphertext);
-  assertSessionOpen(context);
+  assertSessionOpen(context.closeSignal);
   if (options.shouldKeepOffline) {
     await context.chunkFiles.writeChunk(document.id, chunkIndex, ciphertext);
   }
@@ -63,7 +64,7 @@ export async function readChunks(
     );
     // Downloads run one at a time, so that each meets its timeout on a slow connection.
     for (const [batchIndex, chunkIndex] of batch.entries()) {
-      assertSessionOpen(context);
+      assertSessionOpen(context.closeSignal);
       assertNotAborted(options.signal);
       await onChunk(
         storedChunks[batchIndex] ??

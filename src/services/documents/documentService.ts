@@ -2,9 +2,9 @@ import { documentPatchSchema } from '../../domain/documents/documentPatch';
 import { getInitialFileName } from '../../domain/documents/fileNames';
 import { AppError } from '../../domain/errors';
 import type { VaultDocument } from '../../domain/vaultContent';
-import type { SessionContext } from '../session/sessionContext';
+import { assertSessionOpen, type SessionContext } from '../session/sessionContext';
 import { createChunkFiles } from './chunkFiles';
-import { assertSessionOpen, type DocumentContext, findQueuedUpload } from './documentContext';
+import { type DocumentContext, findQueuedUpload } from './documentContext';
 import { type DocumentAction, openDocumentQueues } from './documentQueues';
 import { decryptToTemporaryFile, readChunks } from './documentReader';
 import { createDocumentStateStore } from './documentStateStore';
@@ -60,7 +60,7 @@ export async function createDocumentService(
   async function pruneOfflineCopies(): Promise<void> {
     // After a lock this session's lists are stale, so it no longer decides what is obsolete.
     const chunkCounts = await chunkFiles.retainDocuments(() => {
-      assertSessionOpen(context);
+      assertSessionOpen(context.closeSignal);
       return new Set([...encryptingIds, ...listDocuments().map(({ id }) => id)]);
     });
     const complete = listDocuments().filter(

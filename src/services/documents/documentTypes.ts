@@ -23,7 +23,7 @@ export type UploadStatus =
   | { phase: 'refused'; errorCode: ErrorCode };
 
 /** A queued change that the server did not apply. It stays until the user dismisses it. */
-export interface RefusedChange {
+interface RefusedChange {
   id: string;
   fileName: string;
   errorCode: ErrorCode;

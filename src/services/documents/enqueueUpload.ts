@@ -3,7 +3,8 @@ import { getChunkCount, getChunkRange, listChunkBatches } from '../../domain/doc
 import { assertDocumentSize } from '../../domain/documents/inspectFile';
 import { AppError } from '../../domain/errors';
 import type { Bytes } from '../../platform/types';
-import { assertSessionOpen, type DocumentContext } from './documentContext';
+import { assertSessionOpen } from '../session/sessionContext';
+import type { DocumentContext } from './documentContext';
 import type { QueuedUpload } from './documentQueues';
 import type { DocumentContent, NewDocument } from './documentTypes';
 
@@ -55,7 +56,7 @@ export async function enqueueUpload(
   const cipher = await createChunkCipher(crypto, upload);
   for (const batch of listChunkBatches(upload.payload.chunk_count)) {
     const plaintexts = await readBatch(content, batch);
-    assertSessionOpen(context);
+    assertSessionOpen(context.closeSignal);
     await Promise.all(
       plaintexts.map(async ([chunkIndex, plaintext]) => {
         const ciphertext = await cipher.encryptChunk(chunkIndex, plaintext);

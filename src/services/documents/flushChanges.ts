@@ -5,9 +5,9 @@ import {
   restoreDocumentOperation,
   updateDocumentOperation,
 } from '../../domain/operations/documentOperations';
+import { assertSessionOpen } from '../session/sessionContext';
 import type { ReplicaDocument } from '../sync/replicaTypes';
 import {
-  assertSessionOpen,
   type DocumentContext,
   encryptDocumentMetadata,
   findReplicaDocument,
@@ -57,7 +57,7 @@ export async function flushChanges(
     .entries.filter(change => change.error_code === null && !isUploading(change.document_id));
 
   for (const change of sendableChanges) {
-    assertSessionOpen(context);
+    assertSessionOpen(context.closeSignal);
     try {
       await sendChange(context, change);
     } catch (error) {

@@ -9,12 +9,8 @@ import {
   uploadDocumentChunkOperation,
 } from '../../domain/operations/documentOperations';
 import { createMutex } from '../session/mutex';
-import {
-  assertSessionOpen,
-  type DocumentContext,
-  encryptDocumentMetadata,
-  findQueuedUpload,
-} from './documentContext';
+import { assertSessionOpen } from '../session/sessionContext';
+import { type DocumentContext, encryptDocumentMetadata, findQueuedUpload } from './documentContext';
 import type { QueuedUpload } from './documentQueues';
 import { applyQueuedChanges, convertQueuedUpload, type UploadProgress } from './documentState';
 
@@ -30,7 +26,7 @@ export function createUploadWorker(context: DocumentContext) {
   context.closeSignal.addEventListener('abort', () => clearTimeout(retryTimer));
 
   function assertStillQueued(upload: QueuedUpload): void {
-    assertSessionOpen(context);
+    assertSessionOpen(context.closeSignal);
     if (findQueuedUpload(context, upload.id) === undefined) {
       throw new AppError('cancelled', `Upload ${upload.id} left the queue`);
     }
@@ -85,7 +81,7 @@ export function createUploadWorker(context: DocumentContext) {
       await context.replica.pullOwnVault();
       await uploads.removeEntries([upload.id]);
     } catch (error) {
-      assertSessionOpen(context);
+      assertSessionOpen(context.closeSignal);
       if (isRetryableError(error) || getErrorCode(error) === 'upload_expired') {
         throw error;
       }

@@ -1,4 +1,3 @@
-import type { ServerApi } from '../../api/serverApi';
 import { SETTLE_DELAY_MS } from '../../domain/reviewTiming';
 import { createRatingPromptService, type RatingPromptInputs } from './ratingPromptService';
 
@@ -12,7 +11,7 @@ function createFixture(overrides: Partial<RatingPromptInputs> = {}) {
   const requestReview = jest.fn(() => Promise.resolve());
   const closeController = new AbortController();
   const service = createRatingPromptService({
-    api: { callOperation } as unknown as ServerApi,
+    api: { callOperation },
     clock: { getTime: () => Date.now(), getMonotonicTime: () => Date.now() },
     lifecycle: { isInForeground: () => true, subscribe: () => () => undefined },
     reviewPrompt: { requestReview },

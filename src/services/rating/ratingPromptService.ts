@@ -1,3 +1,4 @@
+import type { ServerApi } from '../../api/serverApi';
 import type { ServiceDependencies } from '../../appDependencies';
 import {
   claimRatingPromptOperation,
@@ -6,7 +7,7 @@ import {
 import { canRequestReview, type ScreenContext, SETTLE_DELAY_MS } from '../../domain/reviewTiming';
 import type { ReviewPrompt } from '../../platform/types';
 
-export interface ScreenState {
+interface ScreenState {
   screenContext: ScreenContext;
   hasOpenDialog: boolean;
 }
@@ -22,8 +23,9 @@ export interface RatingPromptService {
 
 export interface RatingPromptInputs extends Pick<
   ServiceDependencies,
-  'api' | 'clock' | 'lifecycle' | 'reviewPrompt'
+  'clock' | 'lifecycle' | 'reviewPrompt'
 > {
+  api: Pick<ServerApi, 'callOperation'>;
   closeSignal: AbortSignal;
   isOnline: () => boolean;
   hasUnresolvedError: () => boolean;

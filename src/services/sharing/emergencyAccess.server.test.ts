@@ -1,7 +1,8 @@
 import { sendShareReminders } from '../../../functions/src/sharing/shareReminders';
+import { createNewDocument } from '../../../testing/documentFactory';
 import { setTestPlan } from '../../../testing/server/accountRecord';
+import { addDocument } from '../../../testing/server/documentScenarios';
 import {
-  addDocument,
   createSharingFamily,
   fetchRecordIds,
   getShareView,
@@ -58,7 +59,7 @@ describe('during the delay', () => {
 
   it('serves no document content', async () => {
     const { owner, grantee } = await createRequest();
-    const input = { document_id: await addDocument(owner, []), chunk_index: 0 };
+    const input = { document_id: await addDocument(owner, createNewDocument()), chunk_index: 0 };
     await expect(
       server.callOperation(grantee.userId, downloadDocumentChunkOperation, input),
     ).rejects.toMatchObject({ code: 'permission_denied' });

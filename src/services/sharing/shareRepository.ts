@@ -17,7 +17,7 @@ import { openShareReplies } from './shareReplies';
 import { createShareView } from './shareView';
 import type { SharingState } from './sharingTypes';
 
-export interface ResolvedShares {
+interface ResolvedShares {
   outgoing: OutgoingShare[];
   incoming: ResolvedShare[];
 }

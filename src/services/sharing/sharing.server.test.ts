@@ -1,7 +1,8 @@
+import { createNewDocument } from '../../../testing/documentFactory';
 import { createTestItemContent } from '../../../testing/itemFactory';
 import { createTestEmail } from '../../../testing/server/accountRecord';
+import { addDocument } from '../../../testing/server/documentScenarios';
 import {
-  addDocument,
   createFamily,
   createSharingFamily,
   fetchRecordIds,
@@ -79,7 +80,7 @@ describe('a full-vault share', () => {
 
   it('covers a document that is attached to nothing', async () => {
     const { owner, shareId } = await createSharingFamily(server, { scope: 'full_vault' });
-    const documentId = await addDocument(owner, []);
+    const documentId = await addDocument(owner, createNewDocument());
     expect(await listGrantedIds(server, shareId)).toContain(documentId);
   });
 });
@@ -142,8 +143,8 @@ describe('changing a share', () => {
 describe('documents in a share of chosen items', () => {
   it('include those attached to the items and no others', async () => {
     const { owner, grantee, savingsId, lockerId } = await createSharingFamily(server);
-    const documentId = await addDocument(owner, [savingsId]);
-    await addDocument(owner, [lockerId]);
+    const documentId = await addDocument(owner, createNewDocument({ item_ids: [savingsId] }));
+    await addDocument(owner, createNewDocument({ item_ids: [lockerId] }));
     expect(await fetchRecordIds(server, grantee.userId, owner.userId)).toEqual(
       [savingsId, documentId].sort(),
     );
@@ -151,7 +152,7 @@ describe('documents in a share of chosen items', () => {
 
   it('can be chosen on their own', async () => {
     const { owner, grantee } = await createFamily(server);
-    const willId = await addDocument(owner, []);
+    const willId = await addDocument(owner, createNewDocument());
     await createActiveShare(owner, grantee, { document_ids: [willId] });
     const documents = grantee.session.documents.state.getState().vaults[owner.userId]?.documents;
     expect(documents?.map(({ id }) => id)).toEqual([willId]);
@@ -159,7 +160,7 @@ describe('documents in a share of chosen items', () => {
 
   it('are lost with the deleted item that they were attached to', async () => {
     const { owner, shareId, savingsId } = await createSharingFamily(server);
-    await addDocument(owner, [savingsId]);
+    await addDocument(owner, createNewDocument({ item_ids: [savingsId] }));
     await owner.session.vault.deleteItem(savingsId);
     await syncDevices(owner);
     expect(await listGrantedIds(server, shareId)).toEqual([]);

@@ -8,10 +8,10 @@ import type { AccountSnapshot } from './syncTypes';
 type CiphertextField = 'ciphertext' | 'nonce' | 'wrapped_item_key_owner' | 'wrapped_doc_key_owner';
 
 /** A record as the server holds it, decrypted. Queued changes are not applied to it. */
-export type ReplicaRecord<Stored extends EncryptedRecord, Payload> = Omit<
-  Stored,
-  CiphertextField
-> & { record_key: RecordKey; payload: Payload };
+type ReplicaRecord<Stored extends EncryptedRecord, Payload> = Omit<Stored, CiphertextField> & {
+  record_key: RecordKey;
+  payload: Payload;
+};
 
 export type ReplicaItem = ReplicaRecord<ItemRecord, ItemPayload>;
 

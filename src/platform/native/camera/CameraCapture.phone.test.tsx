@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fakePhone } from '../../../../testing/phone/fakePhone';
 import { setAppState } from '../../../../testing/phone/fakeSystemModules';
+import { pressButton } from '../../../../testing/phone/userActions';
 import { renderWithProviders } from '../../../../testing/renderWithProviders';
 import { CameraCapture } from './CameraCapture';
 
@@ -9,10 +10,6 @@ function renderCamera() {
   const onFinish = jest.fn();
   renderWithProviders(<CameraCapture onFinish={onFinish} />);
   return onFinish;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test('returns the confirmed photo', async () => {

@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardGroup, ListRow, Section, showToast, Text } from '../../../components';
+import {
+  Button,
+  CardGroup,
+  ListRow,
+  Section,
+  showErrorToast,
+  showToast,
+  Text,
+} from '../../../components';
 import { countRetentionDays } from '../../../domain/items/softDeletion';
 import type { VaultDocument } from '../../../domain/vaultContent';
-import { getErrorMessage } from '../../../i18n/errorMessages';
 import { useDocumentActions, useVaultDocuments } from '../../../store/documentStore';
 import { useSyncActions } from '../../../store/syncStore';
 import { DocumentThumbnail } from './DocumentThumbnail';
@@ -30,7 +37,7 @@ export function DeletedDocumentsSection({ rows }: { rows: DeletedDocument[] }) {
   function requestRestoration({ id, payload }: VaultDocument) {
     restoreDocument(id).then(
       () => showToast(t('documents.delete.restored', { name: payload.file_name })),
-      (error: unknown) => showToast(getErrorMessage(t, error), { tone: 'error' }),
+      (error: unknown) => showErrorToast(t, error),
     );
   }
 

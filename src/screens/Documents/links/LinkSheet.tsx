@@ -19,7 +19,7 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 const MAX_VISIBLE_OPTION_COUNT = 50;
 const MIN_SEARCHABLE_OPTION_COUNT = 7;
 
-export interface LinkOption {
+interface LinkOption {
   id: string;
   title: string;
   subtitle: string;

@@ -1,6 +1,6 @@
 import { createHash, createHmac, timingSafeEqual } from 'node:crypto';
 
-import type { ServerDependencies } from '../context';
+import type { ServerDependencies } from './context';
 
 export function computeHash(value: string): string {
   return createHash('sha256').update(value).digest('hex');
