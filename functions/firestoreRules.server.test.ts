@@ -23,7 +23,7 @@ const SESSIONS = {
   editor: ['editor', 'custom'],
   'pending invitee': ['invitee', 'custom'],
   'revoked person': ['revoked', 'custom'],
-  stranger: ['stranger', 'custom'],
+  unrelatedUser: ['unrelatedUser', 'custom'],
   'password session': ['owner', 'password'],
   'anonymous session': ['owner', 'anonymous'],
 } as const;
@@ -122,7 +122,7 @@ describe.each(ROLES)('the %s', role => {
 
     await Promise.all([
       assertFails(collection.get()),
-      assertFails(collection.doc('stranger').set(OWNED_DOCUMENT)),
+      assertFails(collection.doc('unrelatedUser').set(OWNED_DOCUMENT)),
       assertFails(collection.doc('owner').delete()),
     ]);
   });
@@ -174,7 +174,7 @@ describe('the owner', () => {
     ['users', { public_key: 'AAAA' }],
     ['users', { display_name: 'Meera', plan: 'premium' }],
     ['notifications', { read: 'yes' }],
-    ['notifications', { user_id: 'stranger' }],
+    ['notifications', { user_id: 'unrelatedUser' }],
     ['syncSignals', { sequence: 1 }],
     ['entitlements', { plan: 'premium' }],
     ['vaults', { asset_count: 0 }],

@@ -10,7 +10,7 @@ export interface SampleFamily {
 }
 
 async function subscribeToPremium({ session }: SignedInDevice): Promise<void> {
-  await session.billing.subscribe();
+  await session.billing.purchaseSubscription();
   await session.sync.syncNow();
 }
 

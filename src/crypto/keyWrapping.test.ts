@@ -16,7 +16,7 @@ const REFUSAL = { code: 'decryption_failed' };
 
 let owner: AccountKeys;
 let grantee: AccountKeys;
-let stranger: AccountKeys;
+let unrelatedUser: AccountKeys;
 
 async function createKeys(): Promise<AccountKeys> {
   const entropy = crypto.getRandomBytes(32);
@@ -35,7 +35,7 @@ async function unwrapOwnerKey(recipient: AccountKeys, wrappedKey: string, keyCon
 }
 
 beforeAll(async () => {
-  [owner, grantee, stranger] = await Promise.all([createKeys(), createKeys(), createKeys()]);
+  [owner, grantee, unrelatedUser] = await Promise.all([createKeys(), createKeys(), createKeys()]);
 });
 
 describe('a wrapped record key', () => {
@@ -44,12 +44,12 @@ describe('a wrapped record key', () => {
   });
 
   it('is refused for anyone else', async () => {
-    const result = unwrapOwnerKey(stranger, await wrapKey(owner, grantee));
+    const result = unwrapOwnerKey(unrelatedUser, await wrapKey(owner, grantee));
     await expect(result).rejects.toMatchObject(REFUSAL);
   });
 
   it('is refused when someone other than the owner made it', async () => {
-    const result = unwrapOwnerKey(grantee, await wrapKey(stranger, grantee));
+    const result = unwrapOwnerKey(grantee, await wrapKey(unrelatedUser, grantee));
     await expect(result).rejects.toMatchObject(REFUSAL);
   });
 

@@ -1,7 +1,7 @@
 import { getEffectivePlan, type PlanEntitlement } from './plans';
 import { DAY_MS, type Timestamp } from './primitives';
 
-/** Where an account stands in its trial or subscription. */
+/** The state of an account's trial or subscription. */
 export type PlanPeriod =
   | { name: 'free' }
   | { name: 'trial'; endsAt: Timestamp; remainingDayCount: number }

@@ -2,9 +2,9 @@ import { MINUTE_MS } from './primitives';
 
 /** How long the screen must stay unchanged before the store's dialog may cover it. */
 export const SETTLE_DELAY_MS = 2000;
-/** After this long, a success no longer explains a prompt. */
+/** After this long, a success no longer triggers a prompt. */
 export const SUCCESS_WINDOW_MS = 15_000;
-/** How long an error, a conflict, a limit or a purchase rules a prompt out. */
+/** How long an error, a conflict, a limit or a purchase suppresses a prompt. */
 export const DISRUPTION_COOLDOWN_MS = 5 * MINUTE_MS;
 
 /** `own_records` is a list or detail of the user's own vault or shares, with nothing to fill in. */

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '../platform/types';
 
 const errorCountStore = createStore<number>(() => 0);
 
-/** Announces that the user is being shown an error. The rating prompt stays away after one. */
+/** Announces that the user is being shown an error. An error suppresses the rating prompt. */
 export function reportVisibleError(): void {
   errorCountStore.setState(count => count + 1);
 }

@@ -16,13 +16,13 @@ type TaskState<Result> =
   | { status: 'done'; result: Result }
   | { status: 'failed'; error: unknown };
 
-/** Runs `task` with progress. Starting again, `cancel` and unmounting abort the run in progress. */
+/** Runs `task` with progress. Starting again, `cancelTask` and unmounting abort the run in progress. */
 function useCancellableTask<Result>(task: (options: TransferOptions) => Promise<Result>) {
   const [state, setState] = useState<TaskState<Result>>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const start = useCallback(() => {
+  const startTask = useCallback(() => {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -36,12 +36,12 @@ function useCancellableTask<Result>(task: (options: TransferOptions) => Promise<
     );
   }, [task]);
 
-  function cancel() {
+  function cancelTask() {
     controllerRef.current?.abort();
     setState({ status: 'cancelled' });
   }
 
-  return { state, start, cancel };
+  return { state, startTask, cancelTask };
 }
 
 /** Keeps the exported file until the next export, or until the caller unmounts. */

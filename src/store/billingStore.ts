@@ -44,8 +44,13 @@ export function useBillingOptions(): BillingOptions {
 /** The returned function resolves once the session's limits reflect the new plan. */
 export function useBillingAction(): (action: BillingAction) => Promise<void> {
   const { billing, sync } = useVaultSession();
+  const methodByAction = {
+    startTrial: billing.startTrial,
+    subscribe: billing.purchaseSubscription,
+    restore: billing.restorePurchase,
+  };
   return async action => {
-    await billing[action]();
+    await methodByAction[action]();
     // The plan has changed on the server. A failed sync is retried, and is not a failed purchase.
     await sync.syncNow().catch(() => undefined);
   };

@@ -10,10 +10,10 @@ export async function readAllDocuments(
     const references = await collection.listDocuments();
     await Promise.all(
       references.map(async reference => {
-        const data = (await reference.get()).data();
+        const fields = (await reference.get()).data();
         Object.assign(
           documents,
-          data && { [reference.path]: data },
+          fields && { [reference.path]: fields },
           await readAllDocuments(reference),
         );
       }),

@@ -8,7 +8,7 @@ interface RecordedRequest {
   input: unknown;
 }
 
-/** Runs in place of a request. `sendRequest` delivers it and resolves to the reply. */
+/** Runs instead of a request. `sendRequest` delivers it and resolves to the reply. */
 export type Interceptor = (
   sendRequest: () => Promise<unknown>,
   request: RecordedRequest,
@@ -42,19 +42,19 @@ export function createTestNetwork(connectivity?: Connectivity): TestNetwork {
   const requests: RecordedRequest[] = [];
   const faults: { operationName: string; fault: NetworkFault }[] = [];
   const replies: Promise<unknown>[] = [];
-  let standingInterceptor: Interceptor | null = null;
+  let defaultInterceptor: Interceptor | null = null;
 
   function takeInterceptor(name: string): Interceptor | null {
     const index = faults.findIndex(({ operationName }) => operationName === name);
     const [injected] = index === -1 ? [] : faults.splice(index, 1);
-    return injected === undefined ? standingInterceptor : INTERCEPTOR_BY_FAULT[injected.fault];
+    return injected === undefined ? defaultInterceptor : INTERCEPTOR_BY_FAULT[injected.fault];
   }
 
   return {
     requests,
     injectFault: (operationName, fault) => faults.push({ operationName, fault }),
     setInterceptor(interceptor) {
-      standingInterceptor = interceptor;
+      defaultInterceptor = interceptor;
     },
     async waitUntilIdle() {
       while (replies.length > 0) {

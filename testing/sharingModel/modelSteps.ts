@@ -7,7 +7,7 @@ import type { SignedInDevice } from '../server/testDevice';
 import type { SeededRandom } from './seededRandom';
 import { listItemIds, listReadableIds, type ModelShare, type SharingModel } from './sharingModel';
 
-export interface ModelWorld {
+export interface ModelContext {
   model: SharingModel;
   random: SeededRandom;
   vaultId: string;
@@ -23,21 +23,21 @@ export interface ModelStep {
 }
 
 export async function runAsOwner(
-  world: ModelWorld,
+  context: ModelContext,
   action: (owner: SignedInDevice) => Promise<unknown>,
-  owner = world.random.pickOne(world.ownerDevices),
+  owner = context.random.pickOne(context.ownerDevices),
 ): Promise<void> {
   owner.platform.connectivity.setOnline(true);
   await syncDevices(owner);
   await action(owner);
   await syncDevices(owner);
   owner.platform.connectivity.setOnline(false);
-  for (const share of world.model.shares.values()) {
+  for (const share of context.model.shares.values()) {
     share.phase = share.phase === 'pending' ? 'pending' : 'active';
   }
 }
 
-function pickTerms({ model, random }: ModelWorld): ShareTerms {
+function pickTerms({ model, random }: ModelContext): ShareTerms {
   const itemIds = random.pickSubset(listItemIds(model));
   const documentIds = random.pickSubset([...model.documents.keys()]);
   const isFullVault = itemIds.length + documentIds.length === 0 || random.pickOne([1, 2, 3]) === 1;
@@ -50,8 +50,8 @@ function pickTerms({ model, random }: ModelWorld): ShareTerms {
   };
 }
 
-export function listVaultSteps(world: ModelWorld): ModelStep[] {
-  const { model, random, vaultId } = world;
+export function listVaultSteps(context: ModelContext): ModelStep[] {
+  const { model, random, vaultId } = context;
   const itemIds = listItemIds(model);
   const deletedIds = listItemIds(model, true);
 
@@ -100,12 +100,12 @@ export function listVaultSteps(world: ModelWorld): ModelStep[] {
   ];
   return actions.map(action => ({
     name: action.name,
-    run: title => runAsOwner(world, owner => action(owner, title)),
+    run: title => runAsOwner(context, owner => action(owner, title)),
   }));
 }
 
-function listOpenShareActions(world: ModelWorld, grantee: SignedInDevice, share: ModelShare) {
-  const { model, random, vaultId } = world;
+function listOpenShareActions(context: ModelContext, grantee: SignedInDevice, share: ModelShare) {
+  const { model, random, vaultId } = context;
   const { sharing } = grantee.session;
   const editableIds = listReadableIds(model, grantee.userId).filter(
     id => share.terms.permission === 'edit' && model.items.has(id),
@@ -118,14 +118,14 @@ function listOpenShareActions(world: ModelWorld, grantee: SignedInDevice, share:
   }
 
   async function changeShare() {
-    const terms = pickTerms(world);
-    await runAsOwner(world, owner => owner.session.sharing.updateShare(share.id, terms));
+    const terms = pickTerms(context);
+    await runAsOwner(context, owner => owner.session.sharing.updateShare(share.id, terms));
     share.isEmergencyOpen &&= terms.access_delay_days !== null;
     share.terms = terms;
   }
 
   async function revokeShare() {
-    await runAsOwner(world, owner => owner.session.sharing.revokeShare(share.id));
+    await runAsOwner(context, owner => owner.session.sharing.revokeShare(share.id));
     model.shares.delete(grantee.userId);
   }
 
@@ -144,10 +144,10 @@ function listOpenShareActions(world: ModelWorld, grantee: SignedInDevice, share:
 
   async function toggleEmergencyAccess() {
     if (share.isEmergencyOpen) {
-      await runAsOwner(world, owner => owner.session.sharing.closeEmergencyAccess(share.id));
+      await runAsOwner(context, owner => owner.session.sharing.closeEmergencyAccess(share.id));
     } else {
       await sharing.requestEmergencyAccess(share.id);
-      await runAsOwner(world, owner => owner.session.sharing.approveEmergencyAccess(share.id));
+      await runAsOwner(context, owner => owner.session.sharing.approveEmergencyAccess(share.id));
     }
     share.isEmergencyOpen = !share.isEmergencyOpen;
   }
@@ -167,17 +167,18 @@ function listOpenShareActions(world: ModelWorld, grantee: SignedInDevice, share:
 }
 
 /** The steps that the state of one trusted person's share allows. */
-export function listShareSteps(world: ModelWorld, grantee: SignedInDevice): ModelStep[] {
+export function listShareSteps(context: ModelContext, grantee: SignedInDevice): ModelStep[] {
   async function createShare() {
-    const terms = pickTerms(world);
-    await runAsOwner(world, async owner => {
+    const terms = pickTerms(context);
+    await runAsOwner(context, async owner => {
       const id = await owner.session.sharing.createShare(grantee.email, terms);
       const share = { id, terms, phase: 'pending', isEmergencyOpen: false } as const;
-      world.model.shares.set(grantee.userId, share);
+      context.model.shares.set(grantee.userId, share);
     });
   }
 
-  const share = world.model.shares.get(grantee.userId);
-  const actions = share === undefined ? [createShare] : listOpenShareActions(world, grantee, share);
+  const share = context.model.shares.get(grantee.userId);
+  const actions =
+    share === undefined ? [createShare] : listOpenShareActions(context, grantee, share);
   return actions.map(run => ({ name: `${run.name}(${grantee.displayName})`, run }));
 }

@@ -7,7 +7,7 @@ export interface ModelShare {
   isEmergencyOpen: boolean;
 }
 
-/** The expected state of one vault. It uses none of the app's rules, so that it can disagree. */
+/** The expected state of one vault. It uses none of the app's rules, so that it is an independent oracle. */
 export interface SharingModel {
   items: Map<string, { title: string; isDeleted: boolean }>;
   /** The attached item ids, by document id. */

@@ -5,7 +5,7 @@ import { definePublicHandler, loadCaller } from '../defineHandler';
 import { isAccountAuthKey } from './accountLookup';
 import { createSessionToken } from './signInReply';
 
-/** `device_id` takes the place of the e-mailed code, so a recovery phrase alone never signs in. */
+/** `device_id` replaces the emailed code, so a recovery phrase alone never signs in. */
 export const renewSession = definePublicHandler(renewSessionOperation, async (context, input) => {
   const { firestore } = context;
   const user = await loadCaller(context, input.user_id);

@@ -17,7 +17,7 @@ import { getSignInCodeReference, purgeSignInCodes } from './signInCodes';
 
 const server = setUpTestServer();
 const createKey = () => randomBytes(32).toString('base64');
-const createWrongCode = (code: string) => (code === '000000' ? '000001' : '000000');
+const createIncorrectCode = (code: string) => (code === '000000' ? '000001' : '000000');
 
 async function requestCode(email: string): Promise<string> {
   await server.callOperation(null, requestSignInCodeOperation, { email, language: 'en' });
@@ -28,9 +28,9 @@ function verifyCode(email: string, code: string) {
   return server.callOperation(null, verifySignInCodeOperation, { email, code });
 }
 
-async function submitWrongCodes(email: string, code: string, count: number): Promise<void> {
+async function submitIncorrectCodes(email: string, code: string, count: number): Promise<void> {
   for (let attempt = 0; attempt < count; attempt += 1) {
-    await verifyCode(email, createWrongCode(code)).catch(() => null);
+    await verifyCode(email, createIncorrectCode(code)).catch(() => null);
   }
 }
 
@@ -88,13 +88,13 @@ describe('a sign-in code', () => {
 
   it('works at the fifth attempt', async () => {
     const code = await requestCode(email);
-    await submitWrongCodes(email, code, 4);
+    await submitIncorrectCodes(email, code, 4);
     await expect(verifyCode(email, code)).resolves.toMatchObject({ has_account: false });
   });
 
   it('stops working after 5 wrong attempts', async () => {
     const code = await requestCode(email);
-    await submitWrongCodes(email, code, 5);
+    await submitIncorrectCodes(email, code, 5);
     await expect(verifyCode(email, code)).rejects.toMatchObject({ code: 'sign_in_code_expired' });
   });
 
@@ -110,7 +110,7 @@ describe('a sign-in code', () => {
 
   it('is not sent after 20 wrong attempts in a day', async () => {
     for (let codeCount = 0; codeCount < 4; codeCount += 1) {
-      await submitWrongCodes(email, await requestCode(email), 5);
+      await submitIncorrectCodes(email, await requestCode(email), 5);
     }
     await expect(requestCode(email)).rejects.toMatchObject({ code: 'sign_in_rate_limited' });
   });

@@ -13,7 +13,7 @@ export const startTrial = defineHandler(startTrialOperation, context => {
     const now = context.getTime();
     const status = createBillingStatus(await readBillingRecords(context, transaction), now);
     if (status.plan === 'premium') {
-      // A retry after a lost reply gets the same answer, and does not extend the trial.
+      // A retry after a lost reply gets the same status, and does not extend the trial.
       return status;
     }
     if (!status.can_start_trial) {

@@ -214,31 +214,33 @@ describe('changing a document', () => {
   });
 });
 
-describe('a stranger', () => {
-  let strangerId: string;
+describe('an unrelated user', () => {
+  let unrelatedUserId: string;
 
   beforeEach(async () => {
-    strangerId = (await createAccountRecord(server)).id;
+    unrelatedUserId = (await createAccountRecord(server)).id;
   });
 
   it('cannot download a chunk', async () => {
     const input = { ...(await storeDocument()), chunk_index: 0 };
 
     await expect(
-      server.callOperation(strangerId, downloadDocumentChunkOperation, input),
+      server.callOperation(unrelatedUserId, downloadDocumentChunkOperation, input),
     ).rejects.toMatchObject({ code: 'permission_denied' });
   });
 
   it('cannot delete a document', async () => {
     await expect(
-      server.callOperation(strangerId, deleteDocumentOperation, await storeDocument()),
+      server.callOperation(unrelatedUserId, deleteDocumentOperation, await storeDocument()),
     ).rejects.toMatchObject({ code: 'not_found' });
   });
 
   it("cannot use the owner's upload reference", async () => {
     const { upload_reference } = await beginUpload();
 
-    await expect(uploadChunk(upload_reference, { callerId: strangerId })).rejects.toMatchObject({
+    await expect(
+      uploadChunk(upload_reference, { callerId: unrelatedUserId }),
+    ).rejects.toMatchObject({
       code: 'permission_denied',
     });
   });
@@ -246,7 +248,7 @@ describe('a stranger', () => {
   it("cannot create a record for the owner's content", async () => {
     const { blobRef } = await storeDocument();
 
-    await expect(createRecord(blobRef, randomUUID(), strangerId)).rejects.toMatchObject({
+    await expect(createRecord(blobRef, randomUUID(), unrelatedUserId)).rejects.toMatchObject({
       code: 'permission_denied',
     });
   });

@@ -13,7 +13,7 @@ import { sendInvitation } from './sendInvitation';
 import { CLOSED_ACCESS_FIELDS, commitShareChange } from './shareChange';
 import { readShares } from './shareQueries';
 
-/** Each share sends a mail, so creating and cancelling in a loop must not be free. */
+/** Each share sends a mail, so creating and cancelling in a loop must be rate-limited. */
 const MAX_SHARES_PER_DAY = 30;
 const MAX_SHARES_PER_ADDRESS_PER_DAY = 5;
 

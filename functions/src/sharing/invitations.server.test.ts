@@ -92,7 +92,7 @@ describe('createShare', () => {
   it('refuses a sixth invitation to one address in a day', async () => {
     const owner = await createAccountRecord(server);
     const email = createTestEmail();
-    for (let count = 0; count < 5; count += 1) {
+    for (let index = 0; index < 5; index += 1) {
       await revokeShare(owner, (await inviteAddress(owner, email)).id);
     }
     await expect(inviteAddress(owner, email)).rejects.toMatchObject({ code: 'rate_limited' });
@@ -108,7 +108,7 @@ describe('the share limit', () => {
 
   it('refuses an eleventh share on Premium', async () => {
     const owner = await createAccountRecord(server, { plan: 'premium' });
-    for (let count = 0; count < 10; count += 1) {
+    for (let index = 0; index < 10; index += 1) {
       await inviteAddress(owner);
     }
     await expect(inviteAddress(owner)).rejects.toMatchObject({ code: 'share_limit_reached' });
@@ -147,9 +147,9 @@ describe('resendInvitation', () => {
 describe('acceptInvitation', () => {
   it('refuses an account on another address', async () => {
     const { input } = await createInvitation();
-    const stranger = await createAccountRecord(server);
+    const unrelatedUser = await createAccountRecord(server);
     await expect(
-      server.callOperation(stranger.id, acceptInvitationOperation, input),
+      server.callOperation(unrelatedUser.id, acceptInvitationOperation, input),
     ).rejects.toMatchObject({ code: 'permission_denied' });
   });
 

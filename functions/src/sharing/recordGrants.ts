@@ -37,8 +37,10 @@ export function removeRecordGrants(
   openShares: ShareRecord[],
   record: ShareableRecord & GrantFields,
 ): GrantFields {
-  const keptIds = openShares.filter(share => isRecordGranted(share, record)).map(({ id }) => id);
-  const removedIds = record.granted_share_ids.filter(shareId => !keptIds.includes(shareId));
+  const retainedIds = openShares
+    .filter(share => isRecordGranted(share, record))
+    .map(({ id }) => id);
+  const removedIds = record.granted_share_ids.filter(shareId => !retainedIds.includes(shareId));
   for (const shareId of removedIds) {
     transaction.delete(getGrantReference(firestore, shareId, record.id));
   }
@@ -54,7 +56,7 @@ export function removeRecordGrants(
     }
   }
   return {
-    granted_share_ids: keptIds,
+    granted_share_ids: retainedIds,
     needs_key_rotation: record.needs_key_rotation || removedIds.length > 0,
   };
 }

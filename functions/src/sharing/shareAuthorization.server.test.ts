@@ -163,9 +163,11 @@ describe('rotateKeys', () => {
   });
 });
 
-it("refuses a stranger a share's history", async () => {
+it("refuses an unrelated user a share's history", async () => {
   const { shareId } = await createScenario();
-  const stranger = await createAccountRecord(server);
-  const request = server.callOperation(stranger.id, getShareEventsOperation, { share_id: shareId });
+  const unrelatedUser = await createAccountRecord(server);
+  const request = server.callOperation(unrelatedUser.id, getShareEventsOperation, {
+    share_id: shareId,
+  });
   await expect(request).rejects.toMatchObject({ code: 'permission_denied' });
 });

@@ -10,7 +10,7 @@ import { logFailure } from './logFailure';
 import { getRecordReference, type RecordHeader, readRecordHeaders } from './recordHeaders';
 
 /**
- * Reads the batch of a share's grants that follows `cursor`, and deletes those for which `isKept`
+ * Reads the batch of a share's grants that follows `cursor`, and deletes those for which `isRetained`
  * is false. Resolves to the next cursor, or to null after the last batch.
  */
 export async function removeGrantBatch(
@@ -19,7 +19,7 @@ export async function removeGrantBatch(
   vaultUpdate: VaultUpdate,
   shareId: string,
   cursor: string | null,
-  isKept: (record: RecordHeader) => boolean,
+  isRetained: (record: RecordHeader) => boolean,
 ): Promise<string | null> {
   const vaultId = vaultUpdate.vault.id;
   const query = getCollections(firestore)
@@ -34,7 +34,7 @@ export async function removeGrantBatch(
     const record = records[index];
     if (record === undefined) {
       transaction.delete(snapshot.ref);
-    } else if (!isKept(record)) {
+    } else if (!isRetained(record)) {
       transaction.delete(snapshot.ref);
       transaction.update(getRecordReference(firestore, snapshot.data()), {
         granted_share_ids: FieldValue.arrayRemove(shareId),

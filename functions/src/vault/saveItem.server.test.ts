@@ -77,9 +77,11 @@ describe('an owner', () => {
 
   it("cannot reach another vault's item by its id", async () => {
     const { itemId } = await setUpStoredItem();
-    const { id: strangerId } = await createAccountRecord(server);
+    const { id: unrelatedUserId } = await createAccountRecord(server);
 
-    await expect(saveItem(strangerId, createEditInput(strangerId, itemId))).rejects.toMatchObject({
+    await expect(
+      saveItem(unrelatedUserId, createEditInput(unrelatedUserId, itemId)),
+    ).rejects.toMatchObject({
       code: 'permission_denied',
     });
   });

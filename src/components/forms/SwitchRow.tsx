@@ -6,7 +6,7 @@ import { radii, useThemedStyles, type AppTheme } from '../../theme';
 import { Touchable } from '../basic/Touchable';
 import { RowContent, type RowContentProps } from '../lists/RowContent';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 const TOGGLE_DURATION_MS = 160;
 
 interface SwitchRowProps extends RowContentProps {
@@ -17,7 +17,7 @@ interface SwitchRowProps extends RowContentProps {
 /** The whole row is the switch, so that it is one large target and one screen-reader stop. */
 export function SwitchRow({ value, onChange, ...contentProps }: SwitchRowProps) {
   const styles = useThemedStyles(createStyles);
-  const translateX = useTimingAnimation(value ? THUMB_TRAVEL : 0, TOGGLE_DURATION_MS);
+  const translateX = useTimingAnimation(value ? THUMB_OFFSET : 0, TOGGLE_DURATION_MS);
   const { haptics } = useDependencies();
 
   function toggleValue() {

@@ -8,7 +8,7 @@ import { Text } from '../basic/Text';
 import { Touchable } from '../basic/Touchable';
 import { RowContent, type RowContentProps } from './RowContent';
 
-/** The longest `value`, in characters, that leaves the title enough room beside it. */
+/** The longest `value`, in characters, that leaves the title enough width beside it. */
 const MAX_INLINE_VALUE_LENGTH = { narrow: 6, regular: 14 };
 
 interface ListRowProps extends RowContentProps {

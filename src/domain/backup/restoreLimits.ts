@@ -24,7 +24,7 @@ export function findRestoreLimit(
   const maximums: Omit<RestoreLimit, 'required'>[] = [
     { counter: 'item_count', maximum: MAX_ITEMS_PER_VAULT },
     { counter: 'document_bytes', maximum: MAX_DOCUMENT_BYTES_PER_VAULT },
-    // Last, so that nobody upgrades and then meets a limit that no plan lifts.
+    // Last, so that nobody upgrades and then reaches a limit that applies to every plan.
     { counter: 'asset_count', maximum: PLAN_LIMITS[plan].assetCount },
   ];
   const exceededLimit = maximums

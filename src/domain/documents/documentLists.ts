@@ -1,7 +1,7 @@
 import { foldText } from '../text';
 import type { DocumentSummary } from '../vaultContent';
 
-/** Puts wills first, since a family needs them before any other paper. Otherwise keeps the order. */
+/** Puts wills first, since a family needs them before any other document. Otherwise keeps the order. */
 export function sortWillFirst<Entry extends DocumentSummary>(documents: Entry[]): Entry[] {
   const isWill = (document: Entry) => document.payload.label === 'will';
   return [...documents.filter(isWill), ...documents.filter(document => !isWill(document))];

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePreferences } from '../../store/preferencesStore';
 
-/** Leaves room between the focused field and the keyboard for its error and a sticky footer. */
+/** Leaves space between the focused field and the keyboard for its error and a sticky footer. */
 const FOCUSED_FIELD_OFFSET = 112;
 
 export function RootProvider({ children }: PropsWithChildren) {

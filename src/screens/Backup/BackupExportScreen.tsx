@@ -22,13 +22,13 @@ import { ProgressScreen } from './components/ProgressScreen';
 
 export function BackupExportScreen({ navigation }: RootScreenProps<'BackupExport'>) {
   const { t } = useTranslation();
-  const { state, start } = useBackupExport();
+  const { state, startTask } = useBackupExport();
   const title = t('navigation.pages.BackupExport');
-  useEffect(start, [start]);
+  useEffect(startTask, [startTask]);
 
   switch (state.status) {
     case 'done':
-      return <ExportResult title={title} backup={state.result} onRetry={start} />;
+      return <ExportResult title={title} backup={state.result} onRetry={startTask} />;
 
     case 'failed':
       return (
@@ -37,7 +37,7 @@ export function BackupExportScreen({ navigation }: RootScreenProps<'BackupExport
             illustration="trunk"
             title={t('backup.export.failed')}
             message={getErrorMessage(t, state.error)}
-            action={{ label: t('common.retry'), icon: 'refresh', onPress: start }}
+            action={{ label: t('common.retry'), icon: 'refresh', onPress: startTask }}
           />
         </Screen>
       );

@@ -18,13 +18,18 @@ export function BackupRestoreScreen() {
 
 function RestoreSteps({ backup }: { backup: OpenedBackup }) {
   const { t } = useTranslation();
-  const { state, start, cancel } = useRestore(backup);
+  const { state, startTask, cancelTask } = useRestore(backup);
   const title = t('navigation.pages.BackupRestore');
 
   if (state.status === 'running') {
     const heading = t('backup.restore.running');
     return (
-      <ProgressScreen title={title} heading={heading} percent={state.percent} onCancel={cancel} />
+      <ProgressScreen
+        title={title}
+        heading={heading}
+        percent={state.percent}
+        onCancel={cancelTask}
+      />
     );
   }
   if (state.status === 'done' && state.result.limit === null) {
@@ -38,12 +43,12 @@ function RestoreSteps({ backup }: { backup: OpenedBackup }) {
           illustration="trunk"
           title={t('backup.restore.stopped')}
           message={cause + t('backup.restore.stoppedMessage')}
-          action={{ label: t('common.continue'), onPress: start }}
+          action={{ label: t('common.continue'), onPress: startTask }}
         />
       </Screen>
     );
   }
-  return <PlanStep title={title} backup={backup} onConfirm={start} />;
+  return <PlanStep title={title} backup={backup} onConfirm={startTask} />;
 }
 
 interface PlanStepProps {
@@ -54,9 +59,9 @@ interface PlanStepProps {
 
 function PlanStep({ title, backup, onConfirm }: PlanStepProps) {
   const { t } = useTranslation();
-  const { state, start } = useRestorePlan(backup);
+  const { state, startTask } = useRestorePlan(backup);
   // The user may return from Plan or from Recently deleted, which changes the result.
-  useFocusEffect(start);
+  useFocusEffect(startTask);
 
   switch (state.status) {
     case 'done':
@@ -69,7 +74,7 @@ function PlanStep({ title, backup, onConfirm }: PlanStepProps) {
             illustration="trunk"
             title={t('backup.restore.planFailed')}
             message={`${getErrorMessage(t, state.error)} ${t('backup.restore.stillReadable')}`}
-            action={{ label: t('common.retry'), icon: 'refresh', onPress: start }}
+            action={{ label: t('common.retry'), icon: 'refresh', onPress: startTask }}
           />
         </Screen>
       );

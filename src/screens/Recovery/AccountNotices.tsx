@@ -5,7 +5,7 @@ import { ErrorNotice, Notice } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAccountReminders } from '../../store/accountStore';
 
-/** The yearly recovery phrase check, and the news that the address has a newer account. */
+/** The yearly recovery phrase check, and the notice that the address has a newer account. */
 export function AccountNotices() {
   const { t } = useTranslation();
   const navigation = useNavigation();

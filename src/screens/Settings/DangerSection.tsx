@@ -9,7 +9,7 @@ import { SignOutDialog } from './SignOutDialog';
 export function DangerSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useUnsyncedChangeCount();
+  const unsyncedCount = useUnsyncedChangeCount();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   return (
@@ -20,7 +20,11 @@ export function DangerSection() {
           icon="logout"
           tone="error"
           title={t('account.signOut.action')}
-          subtitle={count > 0 ? t('account.signOut.unsyncedCount', { count }) : undefined}
+          subtitle={
+            unsyncedCount > 0
+              ? t('account.signOut.unsyncedCount', { count: unsyncedCount })
+              : undefined
+          }
           hasChevron={false}
           onPress={() => setIsDialogVisible(true)}
         />
@@ -34,7 +38,9 @@ export function DangerSection() {
       </CardGroup>
       <SignOutDialog
         isVisible={isDialogVisible}
-        warning={count > 0 ? t('account.signOut.unsyncedWarning', { count }) : null}
+        warning={
+          unsyncedCount > 0 ? t('account.signOut.unsyncedWarning', { count: unsyncedCount }) : null
+        }
         onCancel={() => setIsDialogVisible(false)}
       />
     </Section>

@@ -24,7 +24,7 @@ export function createRecordRows({ items = [], documents = [] }: Partial<ListedR
 }
 
 /** A header and its rows, or nothing if there are no rows. */
-export function createGroupEntries(
+export function createRecordGroupEntries(
   key: string,
   title: string,
   records: Partial<ListedRecords>,
@@ -45,14 +45,14 @@ export function createRecordEntries(
   const wills = documents.filter(document => document.payload.label === 'will');
   const otherDocuments = documents.filter(document => document.payload.label !== 'will');
   return [
-    ...createGroupEntries('wills', t('documents.labels.will'), { documents: wills }),
+    ...createRecordGroupEntries('wills', t('documents.labels.will'), { documents: wills }),
     ...groupByCategory(items).flatMap(group =>
-      createGroupEntries(
+      createRecordGroupEntries(
         `category-${group.categoryId}`,
         t(`categories.types.${group.categoryId}.plural`),
         group,
       ),
     ),
-    ...createGroupEntries('documents', t('documents.title'), { documents: otherDocuments }),
+    ...createRecordGroupEntries('documents', t('documents.title'), { documents: otherDocuments }),
   ];
 }

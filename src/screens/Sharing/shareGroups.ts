@@ -14,7 +14,7 @@ export function groupShares(shares: ShareView[]) {
   };
 }
 
-/** True when the grantee, `userId`, has the keys and no emergency delay holds them back. */
+/** True when the grantee, `userId`, has the keys and no emergency delay withholds them. */
 export function canOpenVault({ record, emergencyStatus }: ShareView, userId: string): boolean {
   return (
     record.state === 'active' &&
@@ -29,7 +29,7 @@ export function isAwaitingRenewal({ record }: ShareView, userId: string): boolea
   return record.replacement_grantee?.user_id === userId;
 }
 
-/** A full-vault share hands over everything, so its owner is asked to compare safety codes. */
+/** A full-vault share grants every record, so its owner is asked to compare safety codes. */
 export function shouldCompareCodes({ terms, status, isVerified }: ShareView): boolean {
   return (
     terms.scope === 'full_vault' &&

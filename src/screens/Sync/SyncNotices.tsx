@@ -12,14 +12,14 @@ const PERSISTENT_FAILURE_COUNT = 2;
 function FailedMutationsNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useVaultStore(state => state.failedMutations.length);
-  if (count === 0) {
+  const failedCount = useVaultStore(state => state.failedMutations.length);
+  if (failedCount === 0) {
     return null;
   }
   return (
     <Notice
       tone="warning"
-      title={t('sync.notice.failedTitle', { count })}
+      title={t('sync.notice.failedTitle', { count: failedCount })}
       message={t('sync.notice.failedMessage')}
       onPress={() => navigation.navigate('FailedMutations')}
     />
@@ -48,19 +48,22 @@ function SyncFailureNotice() {
   const isFailing = useSyncStore(state => state.failureCount >= PERSISTENT_FAILURE_COUNT);
   const isOffline = useSyncStore(state => state.isOffline);
   const isStorageFull = useSyncStore(state => state.lastErrorCode === 'storage_failed');
-  const count = useVaultStore(state => state.unsyncedCount);
-  // With nothing waiting, the offline banner says all there is to say.
-  if (!isFailing || (isOffline && count === 0)) {
+  const unsyncedCount = useVaultStore(state => state.unsyncedCount);
+  // With an empty queue, this notice would repeat the offline banner.
+  if (!isFailing || (isOffline && unsyncedCount === 0)) {
     return null;
   }
-  const status = count > 0 ? t('sync.notice.waiting', { count }) : t('sync.notice.outOfDate');
-  const advice = t(isStorageFull ? 'sync.notice.freeSpace' : 'sync.notice.keepsTrying');
+  const status =
+    unsyncedCount > 0
+      ? t('sync.notice.waiting', { count: unsyncedCount })
+      : t('sync.notice.outOfDate');
+  const hint = t(isStorageFull ? 'sync.notice.freeSpace' : 'sync.notice.keepsTrying');
   return (
     <Notice
       tone="error"
       icon="cloud-alert-outline"
       title={t('sync.notice.failingTitle')}
-      message={`${status} ${advice}`}
+      message={`${status} ${hint}`}
       action={{ label: t('common.retry'), onPress: requestSync }}
     />
   );

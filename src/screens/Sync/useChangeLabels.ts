@@ -6,7 +6,7 @@ import type { Timestamp } from '../../domain/primitives';
 import { useLanguage } from '../../store/preferencesStore';
 import { useOwnVaultId, usePersonName } from '../../store/vaultStore';
 
-/** Words for who made a change, and when. */
+/** Formatters for the author and the time of a change. */
 export function useChangeLabels() {
   const { t } = useTranslation();
   const language = useLanguage();

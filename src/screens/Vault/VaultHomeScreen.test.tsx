@@ -12,7 +12,7 @@ const loan = createTestItem({
 });
 const items = [account, gold, loan];
 
-function listShownTitles(): string[] {
+function listVisibleTitles(): string[] {
   return items.map(item => item.payload.title).filter(title => screen.queryByText(title));
 }
 
@@ -27,7 +27,7 @@ it('lists the items of the chosen tab', async () => {
 
   await userEvent.press(await screen.findByRole('tab', { name: 'Liabilities' }));
 
-  expect(listShownTitles()).toEqual(['Car loan']);
+  expect(listVisibleTitles()).toEqual(['Car loan']);
 });
 
 it('lists the items of the chosen category', async () => {
@@ -35,7 +35,7 @@ it('lists the items of the chosen category', async () => {
 
   await pressButton('Gold 1');
 
-  expect(listShownTitles()).toEqual(['Bangles']);
+  expect(listVisibleTitles()).toEqual(['Bangles']);
 });
 
 it('searches across all tabs', async () => {
@@ -44,7 +44,7 @@ it('searches across all tabs', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Search your records'), 'CAR');
 
-  expect(listShownTitles()).toEqual(['Car loan']);
+  expect(listVisibleTitles()).toEqual(['Car loan']);
 });
 
 it('hides every amount on request', async () => {
@@ -67,7 +67,7 @@ it('marks an unreadable item and still lists the others', async () => {
   await renderVaultHome({ items, unreadableItems: [unreadableItem] });
 
   expect(await screen.findByText('This record can’t be opened')).toBeOnTheScreen();
-  expect(listShownTitles()).toEqual(['SBI Savings', 'Bangles']);
+  expect(listVisibleTitles()).toEqual(['SBI Savings', 'Bangles']);
 });
 
 it('does not present a vault that has not loaded as empty', async () => {

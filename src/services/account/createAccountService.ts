@@ -55,7 +55,7 @@ export function createAccountService(dependencies: ServiceDependencies): Account
   }
 
   /** Makes calls of `method` run one at a time, so that no two interleave their device writes. */
-  function serialize<Parameters extends unknown[], Result>(
+  function serializeCalls<Parameters extends unknown[], Result>(
     method: (...parameters: Parameters) => Promise<Result>,
   ) {
     return (...parameters: Parameters) => mutex.runExclusive(() => method(...parameters));
@@ -178,21 +178,21 @@ export function createAccountService(dependencies: ServiceDependencies): Account
   return {
     ...createSignInService(dependencies),
     state: store,
-    setUpDevice: serialize(setUpDevice),
-    unlockWithPin: serialize(unlockWithPin),
-    unlockWithBiometrics: serialize(unlockWithBiometrics),
-    changePin: serialize(changePin),
-    signOut: serialize(signOut),
-    deleteAccount: serialize(deleteAccount),
-    disableBiometrics: serialize(biometrics.removeSecrets),
-    enableBiometrics: serialize(async (pin, promptTitle) =>
+    setUpDevice: serializeCalls(setUpDevice),
+    unlockWithPin: serializeCalls(unlockWithPin),
+    unlockWithBiometrics: serializeCalls(unlockWithBiometrics),
+    changePin: serializeCalls(changePin),
+    signOut: serializeCalls(signOut),
+    deleteAccount: serializeCalls(deleteAccount),
+    disableBiometrics: serializeCalls(biometrics.removeSecrets),
+    enableBiometrics: serializeCalls(async (pin, promptTitle) =>
       biometrics.storeSecrets(await decryptSecrets(pin), promptTitle),
     ),
-    verifyPin: serialize(async pin => {
+    verifyPin: serializeCalls(async pin => {
       await decryptSecrets(pin);
     }),
-    verifyBiometrics: serialize(async title => (await biometrics.readSecrets(title)) !== null),
-    getRecoveryWords: serialize(async pin => {
+    verifyBiometrics: serializeCalls(async title => (await biometrics.readSecrets(title)) !== null),
+    getRecoveryWords: serializeCalls(async pin => {
       const { entropy } = await decryptSecrets(pin);
       return encodeRecoveryWords(crypto.decodeBase64(entropy));
     }),

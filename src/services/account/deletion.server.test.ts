@@ -62,11 +62,11 @@ describe('the purge', () => {
     await purgeAfter(29);
 
     const entries = Object.entries(await readDatabase());
-    const mentions = (entry: unknown, values: string[]) =>
+    const containsAnyValue = (entry: unknown, values: string[]) =>
       values.some(value => JSON.stringify(entry).includes(value));
-    expect(entries.filter(entry => mentions(entry, identifiers))).toEqual([]);
+    expect(entries.filter(entry => containsAnyValue(entry, identifiers))).toEqual([]);
     const unattributedPaths = entries
-      .filter(entry => !mentions(entry, [peer.userId, inviter.userId]))
+      .filter(entry => !containsAnyValue(entry, [peer.userId, inviter.userId]))
       .map(([path]) => path)
       .filter(path => !pathsBefore.includes(path));
     expect(unattributedPaths).toEqual([expect.stringMatching(/^trialMarkers\//)]);

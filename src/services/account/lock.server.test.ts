@@ -11,7 +11,7 @@ import { createDocumentIntakeService } from '../documents/documentIntakeService'
 import { createAccountService } from './createAccountService';
 
 const server = setUpTestServer();
-const WRONG_PIN = '000001';
+const INCORRECT_PIN = '000001';
 const NEW_PIN = '864202';
 
 const getState = (device: TestDevice) => device.account.state.getState();
@@ -25,9 +25,9 @@ async function createLockedDevice(kind: 'phone' | 'browser') {
   return device;
 }
 
-async function enterWrongPins(device: TestDevice, count: number): Promise<void> {
+async function enterIncorrectPins(device: TestDevice, count: number): Promise<void> {
   for (let attempt = 0; attempt < count; attempt += 1) {
-    await device.account.unlockWithPin(WRONG_PIN).catch(() => null);
+    await device.account.unlockWithPin(INCORRECT_PIN).catch(() => null);
   }
 }
 
@@ -47,7 +47,7 @@ async function waitForServerTime(device: TestDevice): Promise<void> {
 async function createLockedOutDevice(kind: 'phone' | 'browser') {
   const device = await createTestAccount(server, { kind, clock: createManualClock() });
   device.account.lockApp();
-  await enterWrongPins(device, 5);
+  await enterIncorrectPins(device, 5);
   await waitForServerTime(device);
   return device;
 }
@@ -61,14 +61,14 @@ describe.each(['phone', 'browser'] as const)('the PIN lock in a %s', kind => {
 
   it('opens at the fifth attempt', async () => {
     const device = await createLockedDevice(kind);
-    await enterWrongPins(device, 4);
+    await enterIncorrectPins(device, 4);
     await device.account.unlockWithPin(TEST_PIN);
     expect(getState(device)).toMatchObject({ phase: { name: 'unlocked' }, pinFailureCount: 0 });
   });
 
   it('refuses the correct PIN during the wait', async () => {
     const device = await createLockedDevice(kind);
-    await enterWrongPins(device, 5);
+    await enterIncorrectPins(device, 5);
     server.clock.advanceTime(MINUTE_MS - 1);
     await expect(device.account.unlockWithPin(TEST_PIN)).rejects.toMatchObject({
       code: 'pin_locked',
@@ -77,9 +77,9 @@ describe.each(['phone', 'browser'] as const)('the PIN lock in a %s', kind => {
 
   it('doubles the wait after a further failure', async () => {
     const device = await createLockedDevice(kind);
-    await enterWrongPins(device, 5);
+    await enterIncorrectPins(device, 5);
     server.clock.advanceTime(MINUTE_MS);
-    await enterWrongPins(device, 1);
+    await enterIncorrectPins(device, 1);
     expect(getWaitMs(device)).toBe(2 * MINUTE_MS);
   });
 
@@ -114,7 +114,7 @@ describe.each(['phone', 'browser'] as const)('the PIN lock in a %s', kind => {
     const device = await createLockedOutDevice(kind);
     server.clock.advanceTime(MINUTE_MS);
     device.platform.clock.advanceTime(MINUTE_MS);
-    await enterWrongPins(device, 1);
+    await enterIncorrectPins(device, 1);
     await waitForServerTime(device);
     expect(getWaitMs(device)).toBe(2 * MINUTE_MS);
   });
@@ -148,7 +148,7 @@ describe('the PIN lock of a reloaded page', () => {
   it('keeps the wait when its local failure count is erased', async () => {
     const device = await createTestAccount(server, { kind: 'browser' });
     await restartApp(device);
-    await enterWrongPins(device, 5);
+    await enterIncorrectPins(device, 5);
     device.platform.storage.values.delete('account/pin_lockout/v1');
     await restartApp(device);
     await expect(device.account.unlockWithPin(TEST_PIN)).rejects.toMatchObject({
@@ -160,7 +160,7 @@ describe('the PIN lock of a reloaded page', () => {
     const device = await createTestAccount(server, { kind: 'browser' });
     await restartApp(device);
     device.platform.connectivity.setOnline(false);
-    await enterWrongPins(device, 5);
+    await enterIncorrectPins(device, 5);
     device.platform.connectivity.setOnline(true);
     await device.account.unlockWithPin(TEST_PIN);
     expect(getPhaseName(device)).toBe('unlocked');

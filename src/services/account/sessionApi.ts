@@ -16,7 +16,7 @@ interface SessionApiOptions {
 export function createSessionApi(api: ServerApi, options: SessionApiOptions): ServerApi {
   const { userId, keys } = options.account;
   const renewalMutex = createMutex();
-  const resubscribeCallbacks = new Set<() => void>();
+  const subscriptionRenewals = new Set<() => void>();
 
   async function renewSession(): Promise<void> {
     const reply = await api.callOperation(renewSessionOperation, {
@@ -26,7 +26,7 @@ export function createSessionApi(api: ServerApi, options: SessionApiOptions): Se
     });
     assertSessionOpen(options.closeSignal);
     await api.signInWithToken(reply.custom_token);
-    resubscribeCallbacks.forEach(resubscribe => resubscribe());
+    subscriptionRenewals.forEach(renewSubscription => renewSubscription());
   }
 
   async function renewMissingSession(): Promise<void> {
@@ -64,16 +64,16 @@ export function createSessionApi(api: ServerApi, options: SessionApiOptions): Se
     }
   }
 
-  /** Firestore ends a listener for good when the session is lost. */
+  /** Firestore ends a listener permanently when the session is lost. */
   function keepSubscribed(subscribe: () => Unsubscribe): Unsubscribe {
     let unsubscribe = subscribe();
-    function resubscribe(): void {
+    function renewSubscription(): void {
       unsubscribe();
       unsubscribe = subscribe();
     }
-    resubscribeCallbacks.add(resubscribe);
+    subscriptionRenewals.add(renewSubscription);
     return () => {
-      resubscribeCallbacks.delete(resubscribe);
+      subscriptionRenewals.delete(renewSubscription);
       unsubscribe();
     };
   }

@@ -132,7 +132,7 @@ describe('into a new account', () => {
     expect(countRecords(owner)).toBe(3);
   });
 
-  test('adds nothing if the asset limit is in the way', async () => {
+  test('adds nothing if it would exceed the asset limit', async () => {
     await addItems(
       relative,
       Array.from({ length: 5 }, () => createTestItemContent()),

@@ -13,8 +13,8 @@ export interface BillingService {
   /** Resolves to null where no store is connected. */
   getOffer(): Promise<SubscriptionOffer | null>;
   startTrial(): Promise<BillingStatus>;
-  subscribe(): Promise<BillingStatus>;
-  restore(): Promise<BillingStatus>;
+  purchaseSubscription(): Promise<BillingStatus>;
+  restorePurchase(): Promise<BillingStatus>;
   addStatusListener(listener: (status: BillingStatus) => void): Unsubscribe;
 }
 

@@ -40,14 +40,14 @@ export function createBillingService(
     async startTrial() {
       return publishStatus(await api.callOperation(startTrialOperation, {}));
     },
-    async subscribe() {
+    async purchaseSubscription() {
       const receipt = await requireStoreClient().purchaseSubscription();
       if (receipt === null) {
         throw new AppError('purchase_cancelled', 'The buyer cancelled the purchase');
       }
       return verifyReceipt(receipt);
     },
-    async restore() {
+    async restorePurchase() {
       const receipt = await requireStoreClient().getLatestReceipt();
       if (receipt === null) {
         throw new AppError('purchase_not_found', 'The store account has no subscription');

@@ -107,13 +107,13 @@ it('removes the decrypted file when the app locks', async () => {
   expect(device.platform.temporaryFiles.files.size).toBe(0);
 });
 
-it('reads the content in pieces without adding an offline copy', async () => {
-  const pieces: Uint8Array[] = [];
+it('reads the content in chunks without adding an offline copy', async () => {
+  const chunks: Uint8Array[] = [];
 
-  await device.session.documents.readDocumentContent(device.userId, documentId, async piece => {
-    pieces.push(piece);
+  await device.session.documents.readDocumentContent(device.userId, documentId, async chunk => {
+    chunks.push(chunk);
   });
 
-  expect(Buffer.concat(pieces).equals(pdf)).toBe(true);
+  expect(Buffer.concat(chunks).equals(pdf)).toBe(true);
   expect(device.platform.fileStorage.files.size).toBe(0);
 });

@@ -190,7 +190,7 @@ describe('when the vault is full', () => {
     expect(content.equals(threeChunkPdf)).toBe(true);
   });
 
-  it('uploads it on retry once there is room', async () => {
+  it('uploads it on retry once the vault is below its limit', async () => {
     await getVaultReference().update({ document_bytes: 0 });
 
     await owner.session.documents.retryUpload(documentId);

@@ -38,7 +38,7 @@ export interface NotificationService {
 function createState(cache: NotificationCache): NotificationState {
   const readIds = new Set(cache.unsent_read_ids);
   const notifications = cache.server_notifications
-    // A newer server can write types that this version has no words for.
+    // A newer server can write types that this version has no translation for.
     ?.filter(({ type }) => NOTIFICATION_TYPES.includes(type))
     .map(record => (readIds.has(record.id) ? { ...record, read: true } : record));
   return { notifications: notifications ?? null };

@@ -1,3 +1,4 @@
+import type { ServerApi } from '../../api/serverApi';
 import { SETTLE_DELAY_MS } from '../../domain/reviewTiming';
 import { createRatingPromptService, type RatingPromptInputs } from './ratingPromptService';
 
@@ -11,7 +12,7 @@ function createFixture(overrides: Partial<RatingPromptInputs> = {}) {
   const requestReview = jest.fn(() => Promise.resolve());
   const closeController = new AbortController();
   const service = createRatingPromptService({
-    api: { callOperation },
+    api: { callOperation: callOperation as ServerApi['callOperation'] },
     clock: { getTime: () => Date.now(), getMonotonicTime: () => Date.now() },
     lifecycle: { isInForeground: () => true, subscribe: () => () => undefined },
     reviewPrompt: { requestReview },

@@ -29,7 +29,7 @@ export interface RatingPromptInputs extends Pick<
   closeSignal: AbortSignal;
   isOnline: () => boolean;
   hasUnresolvedError: () => boolean;
-  /** The rule applied to the cached account. It saves a request; the server has the last word. */
+  /** The rule applied to the cached account. It avoids a request; the server is authoritative. */
   isDueLocally: () => boolean;
 }
 
@@ -67,7 +67,7 @@ export function createRatingPromptService(inputs: RatingPromptInputs): RatingPro
       return;
     }
     if (!canPromptNow()) {
-      // The user moved on while the claim was in flight, which must not use up the 90 days.
+      // The screen changed while the claim was in flight, which must not start the 90-day interval.
       await api.callOperation(releaseRatingPromptOperation, claim);
       return;
     }

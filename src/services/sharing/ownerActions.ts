@@ -30,7 +30,7 @@ export function createNextPolicy({ record, policy }: OutgoingShare): SharePolicy
   return { ...policy, version: policy.version + 1, terms: normalizeShareTerms(record) };
 }
 
-/** Any sync of the owner's can replace a policy, so a stale version is not yet the user's problem. */
+/** Any sync of the owner's can replace a policy, so a stale version is retried before it is reported. */
 async function runWithCurrentPolicy(
   context: SharingContext,
   shareId: string,

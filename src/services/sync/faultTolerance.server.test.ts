@@ -81,7 +81,7 @@ async function runUserOperation(device: FaultyDevice, random: Random, marker: st
   return device.runAction(() => saveChanges(device, item, { notes }));
 }
 
-/** Settles each conflict as a careful person would, by keeping the markers of both sides. */
+/** Settles each conflict by keeping the markers of both sides. */
 async function mergeConflicts(device: FaultyDevice): Promise<void> {
   for (const { mutationId, itemId, action, localContent } of listFailedMutations(device)) {
     await device.runAction(async () => {

@@ -71,14 +71,14 @@ describe('pulling', () => {
     expect(Math.max(...lengths)).toBeLessThan(1_000_000);
   });
 
-  it('refuses a stranger', async () => {
-    const [{ owner }, stranger] = await Promise.all([
+  it('refuses an unrelated user', async () => {
+    const [{ owner }, unrelatedUser] = await Promise.all([
       setUpOwner(server),
       createTestAccount(server),
     ]);
 
     const input = { vault_id: owner.userId, cursor: null };
-    const result = server.callOperation(stranger.userId, syncVaultOperation, input);
+    const result = server.callOperation(unrelatedUser.userId, syncVaultOperation, input);
 
     await expect(result).rejects.toMatchObject({ code: 'permission_denied' });
   });

@@ -71,8 +71,10 @@ export async function createReplicaService(
     pullOwnVault: () => pullVault({ vaultId: userId, wrappingKey: keys.ownWrappingKey }),
     retainSharedVaults: vaultIds =>
       mutex.runExclusive(async () => {
-        const lostIds = [...caches.keys()].filter(id => id !== userId && !vaultIds.includes(id));
-        await Promise.all(lostIds.map(removeVault));
+        const inaccessibleIds = [...caches.keys()].filter(
+          id => id !== userId && !vaultIds.includes(id),
+        );
+        await Promise.all(inaccessibleIds.map(removeVault));
       }),
   };
 }

@@ -171,8 +171,8 @@ describe('item history', () => {
 
   it('repairs an item that an editor made unreadable, for everyone', async () => {
     const { owner, grantee, itemId } = await setUpSharedItem(server, { permission: 'edit' });
-    const damagingEdit = createEditInput(owner.userId, itemId);
-    await server.callOperation(grantee.userId, saveItemOperation, damagingEdit);
+    const corruptEdit = createEditInput(owner.userId, itemId);
+    await server.callOperation(grantee.userId, saveItemOperation, corruptEdit);
     await owner.session.sync.syncNow();
 
     await owner.session.vault.restoreItemVersion(itemId, createTestItemContent());

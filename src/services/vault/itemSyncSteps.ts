@@ -10,7 +10,7 @@ import { findItemHeader } from './vaultView';
 
 const MAX_KEY_ATTEMPT_COUNT = 3;
 
-/** The same request would get the same answer. After any other error it stays in the queue. */
+/** The same request would get the same response. After any other error it stays in the queue. */
 const REFUSAL_CODES: readonly ErrorCode[] = [
   'invalid_input',
   'permission_denied',

@@ -102,14 +102,14 @@ export function createMutationFactory(
     } else if (role !== 'editor' || item === undefined) {
       throw new AppError('permission_denied', `User ${userId} cannot edit item ${itemId}`);
     }
-    const earlierKeys = queue.state
+    const previousKeys = queue.state
       .getState()
       .entries.filter(mutation => isPending(mutation) && mutation.item_id === itemId)
       .flatMap(mutation => mutation.changed_keys);
     const newKeys = item === undefined ? [] : listChangedKeys(item.payload, content.payload);
     return createMutation(
       { vault_id: vaultId, item_id: itemId, action: 'save', base_version: baseVersion, content },
-      [...new Set([...earlierKeys, ...newKeys])],
+      [...new Set([...previousKeys, ...newKeys])],
     );
   }
 

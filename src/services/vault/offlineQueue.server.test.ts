@@ -94,7 +94,7 @@ describe('a queued change', () => {
     expect(getVisibleItem(owner, openedItem.id).version).toBe(2);
   });
 
-  it('is encrypted again, without a conflict, when the key rotates on its way', async () => {
+  it('is encrypted again, without a conflict, when the key rotates during the request', async () => {
     const { owner, grantee, itemId } = await setUpSharedItem(server, { permission: 'edit' });
     grantee.network.setInterceptor(async (sendRequest, { name }) => {
       if (name === 'saveItem') {
@@ -136,11 +136,11 @@ describe('a queued change', () => {
 
   it('leaves the other items as the same objects', async () => {
     const { owner, itemId } = await setUpOwner(server);
-    const untouchedItem = getVisibleItem(owner, itemId);
+    const unchangedItem = getVisibleItem(owner, itemId);
 
     await addItems(owner, createAssetContents(1));
 
-    expect(getVisibleItem(owner, itemId)).toBe(untouchedItem);
+    expect(getVisibleItem(owner, itemId)).toBe(unchangedItem);
   });
 });
 
@@ -171,7 +171,7 @@ describe('a refusal', () => {
     expect(getVisibleItem(laptop, itemId)).toMatchObject({ version: 2, is_unsynced: false });
   });
 
-  it('can be tried again once there is room', async () => {
+  it('can be retried once the vault is below its limit', async () => {
     const { laptop, itemId } = await setUpRefusedAsset();
     await laptop.session.vault.deleteItem(itemId);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, SkeletonList } from '../../../components';
 import { useIsVaultLoading } from '../../Vault/hooks/useIsVaultLoading';
 
-/** Stands in for a screen whose document is still syncing, was deleted or is no longer shared. */
+/** Replaces a screen whose document is still syncing, was deleted or is no longer shared. */
 export function UnavailableDocument({ vaultId }: { vaultId: string }) {
   const { t } = useTranslation();
   const isLoading = useIsVaultLoading(vaultId);

@@ -45,7 +45,7 @@ export function CurrentPinEntry({ onSubmit, biometricKey, ...layoutProps }: Curr
     }
   }
 
-  function getErrorMessage(): string | null {
+  function getPinErrorMessage(): string | null {
     if (remainingSeconds > 0) {
       return t('errors.pin_locked');
     }
@@ -66,7 +66,7 @@ export function CurrentPinEntry({ onSubmit, biometricKey, ...layoutProps }: Curr
       pin={pin}
       onChange={handleChange}
       isBusy={submission.isBusy || biometricKey?.isBusy === true}
-      errorMessage={getErrorMessage()}
+      errorMessage={getPinErrorMessage()}
       onRetry={canRetry ? () => submission.run(pin) : undefined}
       extraKey={biometricKey}
       padReplacement={

@@ -34,7 +34,7 @@ interface PinLayoutProps {
   onRetry?: () => void;
   onBack?: () => void;
   extraKey?: PadAction;
-  /** Takes the place of the pad and blocks all input. */
+  /** Replaces the pad and blocks all input. */
   padReplacement?: ReactNode;
   footer?: ReactNode;
 }

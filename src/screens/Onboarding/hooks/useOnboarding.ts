@@ -62,7 +62,7 @@ export function useOnboarding() {
     };
   }
 
-  function advance(step: OnboardingStep, changes: Partial<Draft> = {}) {
+  function advanceToStep(step: OnboardingStep, changes: Partial<Draft> = {}) {
     setDraft({ ...draft, ...changes });
     stack.pushStep(step);
   }
@@ -81,7 +81,7 @@ export function useOnboarding() {
 
   async function finishDeviceChoices(choices: Partial<Draft>) {
     if (draft.restoredAccount === null) {
-      advance('phrase', choices);
+      advanceToStep('phrase', choices);
     } else {
       await setUpDevice(draft.restoredAccount, { ...draft, ...choices });
     }
@@ -94,7 +94,7 @@ export function useOnboarding() {
     async submitEmail(email: string) {
       await account.requestCode(email, language);
       // The same address keeps its words, which the user may already have written down.
-      advance('code', email === draft.email ? {} : createDraft(email));
+      advanceToStep('code', email === draft.email ? {} : createDraft(email));
     },
 
     resendCode: () => account.requestCode(draft.email, language),
@@ -112,16 +112,16 @@ export function useOnboarding() {
 
     async submitRecoveryPhrase(recoveryPhrase: string) {
       const restoredAccount = await account.restoreAccount(getTicket(), recoveryPhrase);
-      advance('pin', { restoredAccount });
+      advanceToStep('pin', { restoredAccount });
     },
 
     startRegistration: (supersedesAccount: boolean) =>
-      advance('displayName', { supersedesAccount, restoredAccount: null }),
+      advanceToStep('displayName', { supersedesAccount, restoredAccount: null }),
 
-    submitDisplayName: (displayName: string) => advance('pin', { displayName }),
+    submitDisplayName: (displayName: string) => advanceToStep('pin', { displayName }),
 
     async submitPin(pin: string) {
-      return hasSensor ? advance('biometrics', { pin }) : finishDeviceChoices({ pin });
+      return hasSensor ? advanceToStep('biometrics', { pin }) : finishDeviceChoices({ pin });
     },
 
     submitBiometricChoice: (usesBiometrics: boolean) => finishDeviceChoices({ usesBiometrics }),

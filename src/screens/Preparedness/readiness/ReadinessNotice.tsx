@@ -11,17 +11,17 @@ export function ReadinessNotice() {
   const navigation = useNavigation();
   const vaultId = useOwnVaultId();
   const hasItems = useVaultStore(state => Boolean(state.vaults[vaultId]?.items.length));
-  const count = useReadinessChecks().openChecks.length;
+  const openCheckCount = useReadinessChecks().openChecks.length;
 
-  if (count === 0 && !hasItems) {
+  if (openCheckCount === 0 && !hasItems) {
     return null;
   }
   return (
     <Notice
-      tone={count > 0 ? 'warning' : 'success'}
+      tone={openCheckCount > 0 ? 'warning' : 'success'}
       message={
-        count > 0
-          ? t('preparedness.readiness.count', { count })
+        openCheckCount > 0
+          ? t('preparedness.readiness.count', { count: openCheckCount })
           : t('preparedness.readiness.allClear')
       }
       onPress={() => navigation.navigate('ReadinessChecks')}

@@ -5,7 +5,7 @@ import { EmptyState, Screen, Skeleton, SkeletonList } from '../../../components'
 import { useSyncStore } from '../../../store/syncStore';
 import { radii } from '../../../theme';
 
-/** Stands where a share or a shared vault would be while it loads, or once it is gone. */
+/** Rendered while a share or a shared vault loads, or once it is no longer available. */
 export function SharePlaceholderScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();

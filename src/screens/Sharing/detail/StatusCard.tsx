@@ -10,7 +10,7 @@ interface StatusCardProps extends PropsWithChildren {
   texts: { title: string; message: string };
 }
 
-/** Explains a state of the share. `children` are the actions that move it on. */
+/** Explains a state of the share. `children` are the actions that change that state. */
 export function StatusCard({ icon, tone, texts, children }: StatusCardProps) {
   const { colors } = useAppTheme();
   return (

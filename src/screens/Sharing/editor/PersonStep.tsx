@@ -39,7 +39,7 @@ function hasRecord({ terms }: ShareView, { itemId = '', documentId = '' }: Initi
   return isItemInScope(terms, itemId) || terms.document_ids.includes(documentId);
 }
 
-/** Adds the record to someone's share, which needs no room in the plan. */
+/** Adds the record to someone's share, which does not count toward the share limit. */
 function ExistingShares(props: Pick<PersonStepProps, 'initialRecord' | 'onSelectShare'>) {
   const { t } = useTranslation();
   const shares = useSharingStore(state => state.outgoingShares).filter(share =>

@@ -10,7 +10,7 @@ import { IdentityPrompt } from '../../Lock/IdentityPrompt';
 import { ConnectionNotice } from '../components/ConnectionNotice';
 import { createRecordListProps } from '../components/recordList';
 import { useRecordsInScope } from '../hooks/useVaultRecords';
-import { createGroupEntries } from '../recordEntries';
+import { createRecordGroupEntries } from '../recordEntries';
 import { ReviewSummary } from './ReviewSummary';
 import { createRowContent } from './rowContent';
 import type { ShareDraft } from './shareDraft';
@@ -29,7 +29,7 @@ export function ReviewStep({ frameProps, draft, onSubmit }: ReviewStepProps) {
   const submit = useAsyncAction(onSubmit);
   const [isPromptVisible, setIsPromptVisible] = useState(false);
   const needsPrompt = needsIdentityCheck(draft.terms, draft.baseShare?.terms ?? null);
-  const entries = createGroupEntries('scope', t('sharing.editor.review.list'), records);
+  const entries = createRecordGroupEntries('scope', t('sharing.editor.review.list'), records);
 
   return (
     <>

@@ -13,8 +13,10 @@ export function ReviewSummary({ draft: { baseShare, email, terms } }: { draft: S
   const records = useRecordsInScope(terms);
   const previousRecords = useRecordsInScope(baseShare?.terms ?? terms);
 
-  const keptIds = new Set(createRecordRows(records).map(row => row.key));
-  const lostCount = createRecordRows(previousRecords).filter(row => !keptIds.has(row.key)).length;
+  const retainedIds = new Set(createRecordRows(records).map(row => row.key));
+  const removedCount = createRecordRows(previousRecords).filter(
+    row => !retainedIds.has(row.key),
+  ).length;
   const unsyncedCount = [...records.items, ...records.documents].filter(
     record => record.version === 0,
   ).length;
@@ -50,8 +52,8 @@ export function ReviewSummary({ draft: { baseShare, email, terms } }: { draft: S
           {...t(`sharing.editor.review.${timing}`, { dayCount, returnObjects: true })}
         />
       </CardGroup>
-      {isAccepted && lostCount > 0 && (
-        <Notice tone="warning" message={t('sharing.editor.review.lost', { count: lostCount })} />
+      {isAccepted && removedCount > 0 && (
+        <Notice tone="warning" message={t('sharing.editor.review.lost', { count: removedCount })} />
       )}
       {unsyncedCount > 0 && (
         <Notice

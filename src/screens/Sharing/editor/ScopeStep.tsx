@@ -32,9 +32,9 @@ function RecordCheckbox({
 }: Pick<TermsStepProps, 'terms' | 'onChange'> & { row: RecordRow }) {
   const { t } = useTranslation();
   const listName = row.type === 'item' ? 'item_ids' : 'document_ids';
-  const isChosen = terms[listName].includes(row.key);
+  const isSelected = terms[listName].includes(row.key);
   const isAttached =
-    !isChosen &&
+    !isSelected &&
     row.type === 'document' &&
     row.document.item_ids.some(itemId => terms.item_ids.includes(itemId));
   const otherIds = terms[listName].filter(id => id !== row.key);
@@ -42,7 +42,7 @@ function RecordCheckbox({
     <CheckboxRow
       {...createRowContent(t, row)}
       {...(isAttached && { subtitle: t('sharing.editor.scope.attached'), isDisabled: true })}
-      isChecked={isChosen || isAttached}
+      isChecked={isSelected || isAttached}
       onChange={isChecked =>
         onChange({ ...terms, [listName]: isChecked ? [...otherIds, row.key] : otherIds })
       }

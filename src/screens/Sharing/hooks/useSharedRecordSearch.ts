@@ -5,7 +5,7 @@ import { useDocumentStore } from '../../../store/documentStore';
 import { useSharingStore } from '../../../store/sharingStore';
 import { useOwnVaultId, useVaultStore } from '../../../store/vaultStore';
 import { sortByTitle } from '../../Vault/home/listEntries';
-import { createGroupEntries, type RecordEntry } from '../recordEntries';
+import { createRecordGroupEntries, type RecordEntry } from '../recordEntries';
 import { canOpenVault } from '../shareGroups';
 import { getPeerLabel } from '../text/shareText';
 import { useRecordSearch } from './useVaultRecords';
@@ -32,7 +32,7 @@ export function useSharedRecordSearch(query: string) {
 
   function createOwnerEntries(share: ShareView): RecordEntry[] {
     const { id, vault_id } = share.record;
-    return createGroupEntries(id, getPeerLabel(share), {
+    return createRecordGroupEntries(id, getPeerLabel(share), {
       items: items.filter(item => item.vault_id === vault_id),
       documents: documents.filter(document => document.vault_id === vault_id),
     });

@@ -14,8 +14,10 @@ export function getPeerLabel(share: ShareView): string {
 
 function formatTitles(t: TFunction, titles: string[]): string {
   const listedTitles = titles.slice(0, MAX_LISTED_TITLE_COUNT).join(', ');
-  const count = titles.length - MAX_LISTED_TITLE_COUNT;
-  return count > 0 ? t('sharing.scope.andMore', { titles: listedTitles, count }) : listedTitles;
+  const omittedCount = titles.length - MAX_LISTED_TITLE_COUNT;
+  return omittedCount > 0
+    ? t('sharing.scope.andMore', { titles: listedTitles, count: omittedCount })
+    : listedTitles;
 }
 
 /** For example `2 records · 1 document`. */

@@ -18,7 +18,7 @@ export function ItemHeaderCard({ item, headline, valuationDate }: ItemHeaderCard
   const { t } = useTranslation();
   const { id, institutionTypes } = getCategoryDefinition(item);
   const { institution } = item.payload;
-  // A bank's name explains itself. A person or a cupboard needs the label.
+  // An institution's name needs no label. A person's name or a location does.
   const institutionText =
     institutionTypes.length > 0
       ? institution

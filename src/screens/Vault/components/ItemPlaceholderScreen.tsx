@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, Skeleton, SkeletonList } from '../../../components';
 import { radii } from '../../../theme';
 
-/** Stands where an item would be while it loads, or once the reader cannot open or edit it. */
+/** Rendered while an item loads, or once the reader cannot open or edit it. */
 export function ItemPlaceholderScreen({
   cause,
 }: {

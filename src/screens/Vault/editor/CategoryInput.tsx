@@ -26,7 +26,7 @@ export function CategoryInput({ categoryId, savedKind }: CategoryInputProps) {
   const guardAssetLimit = useAssetLimitGuard();
   const [openOverlay, setOpenOverlay] = useState<'sheet' | 'confirmation' | null>(null);
   const [question, setQuestion] = useState({ targetId: categoryId, message: '' });
-  const chosenIdRef = useRef<CategoryId | null>(null);
+  const selectedIdRef = useRef<CategoryId | null>(null);
   const label = t('categories.fields.category');
 
   function applyChange(targetId: CategoryId) {
@@ -54,8 +54,8 @@ export function CategoryInput({ categoryId, savedKind }: CategoryInputProps) {
 
   /** Runs once the sheet is gone, since iOS cannot present a dialog or a screen before then. */
   function startChange() {
-    const targetId = chosenIdRef.current;
-    chosenIdRef.current = null;
+    const targetId = selectedIdRef.current;
+    selectedIdRef.current = null;
     if (targetId === null || targetId === categoryId) {
       return;
     }
@@ -90,7 +90,7 @@ export function CategoryInput({ categoryId, savedKind }: CategoryInputProps) {
             icon,
           }))}
           onChange={targetId => {
-            chosenIdRef.current = targetId;
+            selectedIdRef.current = targetId;
             setOpenOverlay(null);
           }}
         />

@@ -34,17 +34,17 @@ export function PeopleInput({ field, label, vaultId }: PeopleInputProps) {
   const items = useVaultItems(vaultId)?.items;
   const knownPeople = useMemo(() => listKnownPeople(items ?? [], ownerName), [items, ownerName]);
   /** The selection from before the name field opened. Null while that field is closed. */
-  const [earlierPeople, setEarlierPeople] = useState<Person[] | null>(null);
+  const [previousPeople, setPreviousPeople] = useState<Person[] | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const getKey = (person: Person) => getPersonKey(person, ownerName);
   const selectedPeople = value.length === 0 && field.isOwnerByDefault ? [OWNER] : value;
   const isSelected = (person: Person) => selectedPeople.map(getKey).includes(getKey(person));
   const allPeople = removeDuplicatePeople([...knownPeople, ...selectedPeople], ownerName);
-  const shownPeople = allPeople.filter(
+  const visiblePeople = allPeople.filter(
     (person, index) => isExpanded || index < COLLAPSED_PEOPLE_COUNT || isSelected(person),
   );
-  const hiddenCount = allPeople.length - shownPeople.length;
+  const hiddenCount = allPeople.length - visiblePeople.length;
 
   function selectPeople(people: Person[]) {
     const uniquePeople = removeDuplicatePeople(people, ownerName);
@@ -54,7 +54,7 @@ export function PeopleInput({ field, label, vaultId }: PeopleInputProps) {
   }
 
   function togglePerson(person: Person) {
-    setEarlierPeople(null);
+    setPreviousPeople(null);
     selectPeople(
       isSelected(person)
         ? selectedPeople.filter(other => getKey(other) !== getKey(person))
@@ -66,13 +66,13 @@ export function PeopleInput({ field, label, vaultId }: PeopleInputProps) {
   function selectTypedName(text: string) {
     const name = collapseWhitespace(text);
     const person = knownPeople.find(known => getKey(known) === getKey({ name })) ?? { name };
-    selectPeople([...(earlierPeople ?? []), ...(name ? [person] : [])]);
+    selectPeople([...(previousPeople ?? []), ...(name ? [person] : [])]);
   }
 
   return (
     <>
       <ChipField label={label}>
-        {shownPeople.map(person => (
+        {visiblePeople.map(person => (
           <Chip
             key={getKey(person)}
             label={getPersonName(person, ownerName)}
@@ -91,20 +91,20 @@ export function PeopleInput({ field, label, vaultId }: PeopleInputProps) {
         <Chip
           icon="plus"
           label={t('vault.editor.someoneElse')}
-          onPress={() => setEarlierPeople(selectedPeople)}
+          onPress={() => setPreviousPeople(selectedPeople)}
         />
       </ChipField>
-      {earlierPeople && (
+      {previousPeople && (
         <TextField
           // Pressing "Someone else" again starts an empty field for one more person.
-          key={earlierPeople.map(getKey).join()}
+          key={previousPeople.map(getKey).join()}
           label={t('vault.editor.personName')}
           autoFocus
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="done"
           onChangeText={selectTypedName}
-          onSubmitEditing={() => setEarlierPeople(null)}
+          onSubmitEditing={() => setPreviousPeople(null)}
         />
       )}
     </>

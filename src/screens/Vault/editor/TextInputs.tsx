@@ -31,9 +31,10 @@ export function IdentifierInput({
 }: FormInputProps & { format?: IdentifierFormat }) {
   const { t } = useTranslation();
   const input = useFormInput(props);
-  const isUnusual = format && input.value.trim() !== '' && !matchesFormat(input.value, format);
+  const hasFormatMismatch =
+    format && input.value.trim() !== '' && !matchesFormat(input.value, format);
   // A hint that appeared on blur would move the control that the user is about to press.
-  const hasHint = format === 'card_last_digits' || isUnusual;
+  const hasHint = format === 'card_last_digits' || hasFormatMismatch;
 
   return (
     <TextField

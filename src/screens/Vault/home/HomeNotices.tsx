@@ -3,7 +3,7 @@ import { AccountNotices } from '../../Recovery/AccountNotices';
 import { ShareNotices } from '../../Sharing/ShareNotices';
 import { SyncNotices } from '../../Sync/SyncNotices';
 
-/** Each notice renders nothing unless it has something to say. The most urgent comes first. */
+/** Each notice renders null unless its condition holds. The most urgent comes first. */
 export function HomeNotices() {
   return (
     <>
