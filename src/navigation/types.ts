@@ -20,7 +20,7 @@ export type RootStackParamList = {
   ItemDetail: { vaultId: string; itemId: string };
   ItemEditor:
     | { vaultId: string; itemId: string }
-    | { kind: ItemKind; category: ItemCategory; template?: string };
+    | { kind: ItemKind; category: ItemCategory; template?: string; holderItemId?: string };
   DeletedRecords: undefined;
 
   // Sync

@@ -45,6 +45,7 @@ export type ReadinessCheck = { id: string } & (
       type: 'suggested_benefit';
       templateId: (typeof EPF_BENEFITS)[number]['templateId'];
       member: Person;
+      epfItemId: string;
     }
   | { type: 'stale_value'; item: VaultItem; valuationDate: CalendarDate }
 );
@@ -87,10 +88,12 @@ function listItemChecks(item: VaultItem, today: CalendarDate): ReadinessCheck[] 
 
 function listBenefitChecks(items: VaultItem[], ownerName: string): ReadinessCheck[] {
   const listHolders = ({ payload }: VaultItem) => payload.holders ?? [OWNER];
-  const epfHolders = items.filter(item => item.category === 'epf').flatMap(listHolders);
+  const epfHolders = items
+    .filter(item => item.category === 'epf')
+    .flatMap(item => listHolders(item).map(({ name }) => ({ name, epfItemId: item.id })));
   const entitlements = items.filter(item => item.kind === 'entitlement');
 
-  return removeDuplicatePeople(epfHolders, ownerName).flatMap(member => {
+  return removeDuplicatePeople(epfHolders, ownerName).flatMap(({ epfItemId, ...member }) => {
     const memberKey = getPersonKey(member, ownerName);
     const listedBenefits = entitlements.filter(item =>
       listHolders(item).some(holder => getPersonKey(holder, ownerName) === memberKey),
@@ -107,6 +110,7 @@ function listBenefitChecks(items: VaultItem[], ownerName: string): ReadinessChec
       type: 'suggested_benefit' as const,
       templateId,
       member,
+      epfItemId,
     }));
   });
 }

@@ -56,6 +56,22 @@ describe('a new item', () => {
     expect(content.payload.claim_process).toContain('EPF death claim');
   });
 
+  it('starts with the holder of the item that suggested it', async () => {
+    const holders = [{ name: 'Arjun' }];
+    const epf = createTestItem({ category: 'epf', payload: { holders } });
+    const { vault } = await renderVaultScreen(
+      [
+        'ItemEditor',
+        { kind: 'entitlement', category: 'other', template: 'edli', holderItemId: epf.id },
+      ],
+      { items: [epf] },
+    );
+
+    const { content } = await saveForm(vault.saveItem);
+
+    expect(content.payload.holders).toEqual(holders);
+  });
+
   it("adds a suggested nominee with that person's relation and the whole share", async () => {
     const nominees = [createTestNominee({ name: 'Diya', relation: 'Daughter', share_pct: 40 })];
     const { vault } = await renderVaultScreen(['ItemEditor', NEW_BANK_ACCOUNT], {

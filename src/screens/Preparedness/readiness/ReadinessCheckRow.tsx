@@ -67,7 +67,11 @@ function useCheckRowProps(check: ReadinessCheck, context: DisplayContext) {
         }),
         leading: <CategoryIcon item={{ ...benefit, payload: { subtype: check.templateId } }} />,
         onPress: () =>
-          navigation.navigate('ItemEditor', { ...benefit, template: check.templateId }),
+          navigation.navigate('ItemEditor', {
+            ...benefit,
+            template: check.templateId,
+            holderItemId: check.epfItemId,
+          }),
       };
     }
     default: {

@@ -7,7 +7,7 @@ import {
 } from '../../../domain/items/entitlementTemplates';
 import { createEmptyContent, createFormValues } from '../../../domain/items/form/formValues';
 import type { ItemDraft } from '../../../domain/items/form/itemDraft';
-import type { ItemPayload } from '../../../domain/items/itemPayload';
+import type { ItemPayload, Person } from '../../../domain/items/itemPayload';
 import type { Language } from '../../../domain/language';
 import type { ItemCategory, ItemKind } from '../../../domain/records';
 import type { VaultItem } from '../../../domain/vaultContent';
@@ -17,6 +17,8 @@ export interface NewItemParams {
   category: ItemCategory;
   /** An entitlement template, or the subtype of an `other` asset. */
   template?: string;
+  /** An item whose holders the new item starts with. */
+  holderItemId?: string;
 }
 
 function createTemplatePayload(
@@ -37,12 +39,14 @@ export function createNewItemDraft(
   t: TFunction,
   language: Language,
   { kind, category, template }: NewItemParams,
+  holders: Person[] | undefined,
 ): ItemDraft {
   const definition = getCategoryDefinition({ kind, category, payload: { subtype: template } });
   const content = createEmptyContent(definition.id);
-  const entitlementTemplate = findEntitlementTemplate(template);
+  const entitlementTemplate = kind === 'entitlement' && findEntitlementTemplate(template);
   const payload = {
     ...content.payload,
+    holders,
     ...(entitlementTemplate && createTemplatePayload(t, entitlementTemplate)),
   };
   return {
