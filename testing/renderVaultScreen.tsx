@@ -11,6 +11,8 @@ import { ItemDetailScreen } from '../src/screens/Vault/ItemDetailScreen';
 import { ItemEditorScreen } from '../src/screens/Vault/ItemEditorScreen';
 import { VaultHomeScreen } from '../src/screens/Vault/VaultHomeScreen';
 import { createDocumentIntakeService } from '../src/services/documents/documentIntakeService';
+import { createPreferencesService } from '../src/services/preferences/createPreferencesService';
+import type { Preferences } from '../src/services/preferences/preferencesTypes';
 import type { SharingService } from '../src/services/sharing/sharingTypes';
 import type { VaultItems } from '../src/services/vault/vaultTypes';
 import { createAccountState } from './accountStub';
@@ -39,6 +41,7 @@ interface RenderOptions extends Partial<VaultItems> {
   permission?: SharePermission;
   /** Replaces these members of the session's sharing service. */
   sharing?: Partial<SharingService>;
+  preferences?: Partial<Preferences>;
 }
 
 function PlanPlaceholder({ route }: RootScreenProps<'Plan'>) {
@@ -46,7 +49,7 @@ function PlanPlaceholder({ route }: RootScreenProps<'Plan'>) {
 }
 
 export async function renderInSession(navigator: ReactElement, options: RenderOptions) {
-  const { permission, sharing, ...vaultItems } = options;
+  const { permission, sharing, preferences: preferenceChanges = {}, ...vaultItems } = options;
   const session = await createOfflineSession({
     userId: permission ? GRANTEE_ID : OWNER_ID,
     displayName: permission ? 'Arjun Sharma' : 'Meera Sharma',
@@ -58,9 +61,11 @@ export async function renderInSession(navigator: ReactElement, options: RenderOp
   openSessions.push(session);
   const account = { state: createAccountState({ phase: { name: 'unlocked', session } }) };
   const documentIntake = createDocumentIntakeService(session.context.dependencies, account.state);
+  const preferences = createPreferencesService(session.context.dependencies);
+  await preferences.updatePreferences(preferenceChanges);
   renderWithProviders(navigator, {
     session: { ...session, sharing: { ...session.sharing, ...sharing } },
-    services: { account, documentIntake },
+    services: { account, documentIntake, preferences },
   });
   // FlashList finishes its first layout in an animation frame.
   await act(() => jest.advanceTimersToNextTimerAsync());

@@ -88,3 +88,5 @@ export function formatAmount(paise: number): string {
 export function formatAmountInput(paise: number): string {
   return formatAmount(paise).replace('₹', '').replace(/\.00$/, '');
 }
+
+export const MASKED_AMOUNT = '₹ ••••';

@@ -36,6 +36,18 @@ it('masks the identifier until it is revealed', async () => {
   expect(screen.getByText('001234564821')).toBeOnTheScreen();
 });
 
+it('masks hidden amounts until they are revealed', async () => {
+  await renderVaultScreen(['ItemDetail', params], {
+    items: [{ ...item, payload: { ...item.payload, value_inr: 500_000 } }],
+    preferences: { areAmountsHidden: true },
+  });
+  expect(screen.queryByText('₹5,000.00')).toBeNull();
+
+  await pressButton('Show this record’s amounts');
+
+  expect(screen.getByText('₹5,000.00')).toBeOnTheScreen();
+});
+
 it('lists the loan that is secured on the asset', async () => {
   const loan = createTestItem({
     kind: 'liability',

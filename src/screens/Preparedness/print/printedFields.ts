@@ -1,5 +1,6 @@
 import { maskIdentifier } from '../../../domain/items/identifiers';
 import { isNomineeMissing } from '../../../domain/items/nominees';
+import { MASKED_AMOUNT } from '../../../domain/money';
 import type { ItemContent } from '../../../domain/vaultContent';
 import { type DisplayContext, listFieldValues } from '../../Vault/text/displayFields';
 import { formatNomineeShares } from '../summary/summaryText';
@@ -21,11 +22,18 @@ export const DEFAULT_PRINT_OPTIONS: PrintOptions = {
 /** Three or more groups of four digits, or a run of digits that is longer than a postal code. */
 const LONG_NUMBER_PATTERN = /[\d०-९]{4}(?:[ -][\d०-९]{4}){2,}|[\d०-९]{7,}/g;
 
-/** People also write account numbers in titles and in fields such as "EMI is paid from". */
-export function maskFreeText(text: string, { hasFullIdentifiers }: PrintOptions): string {
-  return hasFullIdentifiers
-    ? text
-    : text.replace(LONG_NUMBER_PATTERN, number => maskIdentifier(number));
+const NUMBER = '[\\d०-९]+(?:[,.][\\d०-९]+)*';
+const UNIT = ' ?(?:(?:lakhs?|lacs?|crores?|cr|rupees)\\b|लाख|करोड़?|हज़?ार|रुपये|रुपए|/-)';
+const CURRENCY = '(?:₹|\\b(?:rs\\.?|inr)|रु\\.?) ?';
+/** A number needs a currency or a unit to count, so that plot and survey numbers stay readable. */
+const AMOUNT_PATTERN = new RegExp(`${CURRENCY}${NUMBER}(?:${UNIT})*|${NUMBER}(?:${UNIT})+`, 'gi');
+
+/** People also write account numbers and amounts in titles and in other text fields. */
+export function maskFreeText(text: string, options: PrintOptions): string {
+  const printedText = options.hasAmounts ? text : text.replace(AMOUNT_PATTERN, MASKED_AMOUNT);
+  return options.hasFullIdentifiers
+    ? printedText
+    : printedText.replace(LONG_NUMBER_PATTERN, number => maskIdentifier(number));
 }
 
 type FieldValue = ReturnType<typeof listFieldValues>[number];

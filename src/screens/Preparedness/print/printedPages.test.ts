@@ -54,6 +54,29 @@ describe('the printed summary', () => {
     expect(renderSummary({}, { [optionName]: true })).toContain(text);
   });
 
+  it.each(['₹5,00,000', 'Rs. 50,000/-', 'INR 5000', '1.5 Cr', '50 lakh rupees', '५ लाख रुपये'])(
+    'masks the amount %s in a title',
+    amount => {
+      const item = createTestItem({ payload: { title: `Deposit of ${amount} for Diya` } });
+
+      expect(renderSummary({ items: [item] })).toContain('Deposit of ₹ •••• for Diya');
+    },
+  );
+
+  it('keeps the numbers of an address', () => {
+    const title = 'Towers 2, survey 12,145, 4 Cross Road';
+
+    expect(renderSummary({ items: [createTestItem({ payload: { title } })] })).toContain(title);
+  });
+
+  it('says that the nominee of a joint holding comes after its holders', () => {
+    const item = createTestItem({
+      payload: { holders: [OWNER, { name: 'Arjun' }], nominees: [createTestNominee()] },
+    });
+
+    expect(renderSummary({ items: [item] })).toContain('only after all joint holders');
+  });
+
   it('keeps the last digits of a masked identifier', () => {
     expect(renderSummary()).toContain('•••• 4821');
   });

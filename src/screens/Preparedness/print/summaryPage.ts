@@ -11,7 +11,7 @@ import type { VaultDocument, VaultItem } from '../../../domain/vaultContent';
 import { getCategoryName } from '../../Vault/text/categoryText';
 import type { DisplayContext } from '../../Vault/text/displayFields';
 import { describeNominee, formatNomineeShare, joinParts } from '../../Vault/text/nomineeText';
-import { listNomineeTotals, listTotals } from '../summary/summaryText';
+import { getNominationCondition, listNomineeTotals, listTotals } from '../summary/summaryText';
 import type { Summary } from '../summary/useSummary';
 import { renderGuideSections } from './guideSections';
 import { html, type SafeHtml } from './html';
@@ -57,9 +57,11 @@ function renderNomination(
     options.hasAmounts && paise !== undefined && formatAmount(paise),
     formatNomineeShare(t, nominee.share_pct, index, payload.is_successive_nomination),
   ]);
-  return html`<p class="line">
-    <span>${maskFreeText(payload.title, options)}</span><span>${share}</span>
-  </p>`;
+  const title = joinParts([
+    maskFreeText(payload.title, options),
+    getNominationCondition(t, payload),
+  ]);
+  return html`<p class="line"><span>${title}</span><span>${share}</span></p>`;
 }
 
 function renderNominees(items: VaultItem[], context: SummaryContext): SafeHtml[] {

@@ -18,7 +18,7 @@ import { useToday } from '../../Vault/hooks/useToday';
 import { describeNominee, formatNomineeShare, joinParts } from '../../Vault/text/nomineeText';
 import { createBlockEntry, createGroupEntries, type ListEntry, wrapInCard } from '../listEntries';
 import { SummaryItemRow } from './SummaryItemRow';
-import { listNomineeTotals } from './summaryText';
+import { getNominationCondition, listNomineeTotals } from './summaryText';
 import type { Summary } from './useSummary';
 
 function NomineeRow({ group }: { group: NomineeGroup }) {
@@ -47,8 +47,7 @@ function NominationRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCompact } = useAmountFormatters();
-  const { title, institution, is_successive_nomination, life_assured } = item.payload;
-  const insuredName = life_assured?.[0]?.name;
+  const { title, institution, is_successive_nomination } = item.payload;
   return (
     <ListRow
       leading={
@@ -59,7 +58,7 @@ function NominationRow({
       title={title}
       subtitle={joinParts([
         formatNomineeShare(t, nominee.share_pct, index, is_successive_nomination),
-        insuredName ? t('preparedness.nominees.onLifeOf', { name: insuredName }) : institution,
+        getNominationCondition(t, item.payload) ?? institution,
       ])}
       value={paise === undefined ? null : formatCompact(paise)}
       onPress={() => navigation.navigate('ItemDetail', { vaultId: item.vault_id, itemId: item.id })}

@@ -47,3 +47,17 @@ export function listNomineeTotals(
       t('preparedness.nominees.lifeCover', { amount: formatPaise(lifeCoverPaise) }),
   ].filter(text => text !== false);
 }
+
+/** Says whose death the nomination depends on. Null if it is the owner's alone. */
+export function getNominationCondition(t: TFunction, payload: ItemPayload): string | null {
+  const { life_assured = [], holders = [] } = payload;
+  const insuredName = life_assured[0]?.name;
+  if (insuredName) {
+    return t('preparedness.nominees.onLifeOf', { name: insuredName });
+  }
+  if (holders.length > 1) {
+    return t('preparedness.nominees.afterJointHolders');
+  }
+  const holderName = holders[0]?.name;
+  return holderName ? t('preparedness.nominees.heldBy', { name: holderName }) : null;
+}

@@ -1,8 +1,12 @@
-import { Avatar, CardGroup, ListRow, Notice, Section } from '../../../components';
+import { useState } from 'react';
+
+import { Avatar, Button, CardGroup, ListRow, Notice, Section } from '../../../components';
 import { getCategoryDefinition, VALUATION_KEYS } from '../../../domain/items/categories';
 import { listUrgentDeadlines } from '../../../domain/items/deadlines';
 import { isNomineeMissing } from '../../../domain/items/nominees';
+import { MASKED_AMOUNT } from '../../../domain/money';
 import type { ItemContent } from '../../../domain/vaultContent';
+import { usePreferences } from '../../../store/preferencesStore';
 import { type DisplayContext, listFieldValues } from '../text/displayFields';
 import { describeNominee, formatNomineeShare } from '../text/nomineeText';
 import { FieldValueRow } from './FieldValueRow';
@@ -45,7 +49,11 @@ function NomineeSection({ item, context: { t, language, today } }: ItemBodyProps
 /** Everything that an item records, read-only. It needs no vault, so a backup can use it too. */
 export function ItemBody({ item, context }: ItemBodyProps) {
   const { headlineKey, mainFields } = getCategoryDefinition(item);
-  const values = listFieldValues(item, context);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const isMasked = usePreferences(preferences => preferences.areAmountsHidden) && !isRevealed;
+  const values = listFieldValues(item, context).map(value =>
+    isMasked && value.field.type === 'amount' ? { ...value, text: MASKED_AMOUNT } : value,
+  );
   const deadlines = listUrgentDeadlines(item, context.today);
   const headline = values.find(({ key }) => key === headlineKey);
   const isHeadlineDated = VALUATION_KEYS.some(key => key === headline?.key);
@@ -64,6 +72,14 @@ export function ItemBody({ item, context }: ItemBodyProps) {
   return (
     <>
       <ItemHeaderCard item={item} headline={headline} valuationDate={valuationDate} />
+      {isMasked && values.some(({ field }) => field.type === 'amount') && (
+        <Button
+          variant="tonal"
+          icon="eye-outline"
+          label={context.t('vault.item.revealAmounts')}
+          onPress={() => setIsRevealed(true)}
+        />
+      )}
       <CardGroup>
         {rowValues.filter(({ field }) => mainFields.includes(field)).map(renderRow)}
       </CardGroup>
