@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { normalizeNumericText } from './text';
+
 export const idSchema = z.uuid();
 export const base64Schema = z.base64();
 export const versionSchema = z.int().nonnegative();
@@ -13,5 +15,9 @@ export type Timestamp = number;
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
-/** Trims and lower-cases an address before it validates it. */
-export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
+/** Lower-cases an address and removes what pasting adds around it, before it validates it. */
+export const emailSchema = z
+  .string()
+  .overwrite(normalizeNumericText)
+  .toLowerCase()
+  .pipe(z.email().max(254));

@@ -1,6 +1,7 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 
+import { idSchema } from '../domain/primitives';
 import type { RootStackParamList } from './types';
 
 /** The first segment of a path names the tab that is beneath the screen after a reload. */
@@ -38,6 +39,13 @@ const STACK_PATHS: Record<Exclude<keyof RootStackParamList, 'Tabs'>, string> = {
   DeleteAccount: 'settings/delete-account',
 };
 
+/** A URL can be typed by hand, and screens use these parameters as lookup keys. */
+function hasMalformedId(params: object = {}): boolean {
+  return Object.entries(params).some(
+    ([name, value]) => name.endsWith('Id') && !idSchema.safeParse(value).success,
+  );
+}
+
 export const linking: LinkingOptions<RootStackParamList> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
@@ -52,6 +60,9 @@ export const linking: LinkingOptions<RootStackParamList> = {
   },
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
+    if (state?.routes.some(route => hasMalformedId(route.params))) {
+      return undefined;
+    }
     const [, firstSegment = ''] = path.split(/[/?]/);
     const tabsRoute = getStateFromPath(firstSegment, config)?.routes[0];
     return state && tabsRoute && state.routes.length > 1

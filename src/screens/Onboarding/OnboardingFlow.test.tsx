@@ -62,6 +62,13 @@ describe('OnboardingFlow', () => {
     expect(screen.getByDisplayValue(EMAIL)).toBeOnTheScreen();
   });
 
+  it('reads a code that is typed in Devanagari digits', async () => {
+    const { verifyCode } = await openEmailStep();
+    await pressButton('Email me a code');
+    await typeText('6-digit code', '१२३ ४५६');
+    expect(verifyCode).toHaveBeenCalledWith(EMAIL, '123456');
+  });
+
   it('completes the word being typed from a suggestion', async () => {
     await openRestoreStep();
     await typeText('Recovery phrase', 'legal Winn');

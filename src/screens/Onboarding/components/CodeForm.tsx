@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, ErrorNotice, Notice, Text, TextField } from '../../../components';
 import { isRetryableError } from '../../../domain/errors';
 import { SIGN_IN_CODE_LENGTH } from '../../../domain/operations/accountOperations';
+import { normalizeNumericText } from '../../../domain/text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDependencies } from '../../../store/appContext';
 import { spacing } from '../../../theme';
@@ -35,7 +36,7 @@ export function CodeForm({ onSubmit, onResend }: CodeFormProps) {
   });
 
   function handleChange(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    const digits = normalizeNumericText(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
     if (digits === code || submission.isBusy) {
       return;
     }
