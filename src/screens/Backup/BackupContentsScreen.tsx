@@ -17,7 +17,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import type { OpenedBackup } from '../../services/backup/readBackup';
 import { useBackupFileActions } from '../../store/backupStore';
 import { useLanguage } from '../../store/preferencesStore';
-import { BackupFileGate } from './components/BackupFileGate';
+import { BackupFileLoader } from './components/BackupFileLoader';
 import { BackupHero } from './components/BackupHero';
 import { BackupDocumentRow, BackupItemRow } from './components/backupRows';
 import { type ContentEntry, createContentEntries } from './components/contentEntries';
@@ -27,7 +27,7 @@ export function BackupContentsScreen({ navigation }: RootScreenProps<'BackupCont
   const { closeFile } = useBackupFileActions();
   // A lock unmounts the screen without this event, so the file stays chosen.
   useEffect(() => navigation.addListener('beforeRemove', closeFile), [navigation, closeFile]);
-  return <BackupFileGate>{backup => <BackupContents backup={backup} />}</BackupFileGate>;
+  return <BackupFileLoader>{backup => <BackupContents backup={backup} />}</BackupFileLoader>;
 }
 
 function ContentEntryView({ entry }: { entry: ContentEntry }) {

@@ -2,17 +2,17 @@ import type { RootScreenProps } from '../../navigation/types';
 import type { StoredDocument } from '../../services/backup/readBackup';
 import { useStoredDocumentOpener } from '../../store/backupStore';
 import { DocumentViewer } from '../Documents/viewer/DocumentViewer';
-import { BackupFileGate } from './components/BackupFileGate';
+import { BackupFileLoader } from './components/BackupFileLoader';
 import { MissingRecord } from './components/MissingRecord';
 
 export function BackupDocumentScreen({ route }: RootScreenProps<'BackupDocument'>) {
   return (
-    <BackupFileGate>
+    <BackupFileLoader>
       {({ documents }) => {
         const document = documents.find(({ id }) => id === route.params.documentId);
         return document ? <StoredDocumentViewer document={document} /> : <MissingRecord />;
       }}
-    </BackupFileGate>
+    </BackupFileLoader>
   );
 }
 

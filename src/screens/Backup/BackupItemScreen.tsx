@@ -10,15 +10,15 @@ import { useLanguage } from '../../store/preferencesStore';
 import { ItemBody } from '../Vault/components/ItemBody';
 import { useToday } from '../Vault/hooks/useToday';
 import { getCategoryName } from '../Vault/text/categoryText';
-import { BackupFileGate } from './components/BackupFileGate';
+import { BackupFileLoader } from './components/BackupFileLoader';
 import { BackupDocumentRow, BackupItemRow } from './components/backupRows';
 import { MissingRecord } from './components/MissingRecord';
 
 export function BackupItemScreen({ route }: RootScreenProps<'BackupItem'>) {
   return (
-    <BackupFileGate>
+    <BackupFileLoader>
       {backup => <BackupItem backup={backup} itemId={route.params.itemId} />}
-    </BackupFileGate>
+    </BackupFileLoader>
   );
 }
 

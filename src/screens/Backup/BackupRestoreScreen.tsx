@@ -7,13 +7,13 @@ import type { OpenedBackup } from '../../services/backup/readBackup';
 import type { RestorePlan } from '../../services/backup/restorePlan';
 import { useRestore, useRestorePlan } from '../../store/backupStore';
 import { radii } from '../../theme';
-import { BackupFileGate } from './components/BackupFileGate';
+import { BackupFileLoader } from './components/BackupFileLoader';
 import { formatContentCounts } from './components/contentCounts';
 import { ProgressScreen } from './components/ProgressScreen';
 import { RestorePreview } from './components/RestorePreview';
 
 export function BackupRestoreScreen() {
-  return <BackupFileGate>{backup => <RestoreSteps backup={backup} />}</BackupFileGate>;
+  return <BackupFileLoader>{backup => <RestoreSteps backup={backup} />}</BackupFileLoader>;
 }
 
 function RestoreSteps({ backup }: { backup: OpenedBackup }) {

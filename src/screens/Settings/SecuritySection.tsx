@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CardGroup, ErrorNotice, ListRow, Section, SwitchRow } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useBiometricSensor } from '../../hooks/useBiometricSensor';
 import { useAccountActions } from '../../store/accountStore';
-import { useBiometricSensor } from '../Lock/hooks/useBiometricSensor';
 import { PinPrompt } from '../Lock/IdentityPrompt';
 
 export function SecuritySection() {

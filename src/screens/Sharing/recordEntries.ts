@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { groupByCategory, type ListedItem } from '../../domain/items/itemLists';
 import type { VaultDocument } from '../../domain/vaultContent';
-import { groupByCategory, type ListedItem } from '../Vault/home/listEntries';
 
 export interface ListedRecords {
   items: ListedItem[];

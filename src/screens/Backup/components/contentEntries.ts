@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import { filterByQuery, sortWillFirst } from '../../../domain/documents/documentLists';
+import { groupByCategory, isReadable, sortByTitle } from '../../../domain/items/itemLists';
 import type { VaultItem } from '../../../domain/vaultContent';
 import type { OpenedBackup, StoredDocument } from '../../../services/backup/readBackup';
-import { groupByCategory, isReadable, sortByTitle } from '../../Vault/home/listEntries';
 
 export type ContentEntry =
   | { type: 'header'; key: string; title: string }

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardGroup, ListRow, Section } from '../../../components';
+import { sortByTitle } from '../../../domain/items/itemLists';
 import type { VaultDocument, VaultItem } from '../../../domain/vaultContent';
 import { useDocumentActions } from '../../../store/documentStore';
 import { useVaultItems } from '../../../store/vaultStore';
 import { CategoryIcon } from '../../Vault/components/CategoryIcon';
-import { sortByTitle } from '../../Vault/home/listEntries';
 import { LinkSheet } from '../links/LinkSheet';
 
 interface AttachedItemsSectionProps {

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useBiometricSensor } from '../../../hooks/useBiometricSensor';
 import { useAccountStore } from '../../../store/accountStore';
 import { useDependencies } from '../../../store/appContext';
-import { useBiometricSensor } from './useBiometricSensor';
 
 /** Returns the pad's biometric key if biometrics are enabled, and prompts once without a tap. */
 export function useBiometricKey(authenticate: () => Promise<unknown>) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useBiometricSensor } from '../../Lock/hooks/useBiometricSensor';
+import { useBiometricSensor } from '../../../hooks/useBiometricSensor';
 import { type Fact, FactList } from '../components/FactList';
 import { StepLayout, type StepProps } from '../components/StepLayout';
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { sortWillFirst } from '../../../domain/documents/documentLists';
+import { groupByCategory, isReadable, sortByTitle } from '../../../domain/items/itemLists';
 import {
   isDocumentInScope,
   isItemInScope,
@@ -12,7 +13,6 @@ import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useVaultDocuments } from '../../../store/documentStore';
 import { useSharingStore } from '../../../store/sharingStore';
 import { useOwnVaultId, useVaultItems } from '../../../store/vaultStore';
-import { groupByCategory, isReadable, sortByTitle } from '../../Vault/home/listEntries';
 import { useOwnerName } from '../../Vault/hooks/useOwnerName';
 
 export interface Summary {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { CardRow, SectionHeader } from '../../../components';
+import { isReadable } from '../../../domain/items/itemLists';
 import { useSelectedDetailId } from '../../../navigation/selectedDetail';
 import { DocumentRow } from '../../Documents/components/DocumentRow';
 import { ItemRow, UnreadableItemRow } from '../../Vault/components/ItemRow';
-import { isReadable } from '../../Vault/home/listEntries';
 import type { RecordEntry, RecordRow } from '../recordEntries';
 
 /** Opens the item's or the document's detail. */

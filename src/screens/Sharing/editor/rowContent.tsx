@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import { Tag } from '../../../components';
 import type { RowContentProps } from '../../../components/lists/RowContent';
 import { getShortInstitutionName } from '../../../domain/items/institutions';
+import { isReadable } from '../../../domain/items/itemLists';
 import { formatFileSummary } from '../../Documents/components/documentAppearance';
 import { DocumentThumbnail } from '../../Documents/components/DocumentThumbnail';
 import { CategoryIcon } from '../../Vault/components/CategoryIcon';
-import { isReadable } from '../../Vault/home/listEntries';
 import type { RecordRow } from '../recordEntries';
 
 /** How the editor names a record, when choosing and when reviewing. */

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
+import { sortByTitle } from '../../../domain/items/itemLists';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useDocumentStore } from '../../../store/documentStore';
 import { useSharingStore } from '../../../store/sharingStore';
 import { useOwnVaultId, useVaultStore } from '../../../store/vaultStore';
-import { sortByTitle } from '../../Vault/home/listEntries';
 import { createRecordGroupEntries, type RecordEntry } from '../recordEntries';
 import { canOpenVault } from '../shareGroups';
 import { getPeerLabel } from '../text/shareText';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { filterByQuery } from '../../../domain/documents/documentLists';
 import { getCategoryDefinition } from '../../../domain/items/categories';
+import { sortByTitle } from '../../../domain/items/itemLists';
 import { createSearchIndex, searchItems } from '../../../domain/items/search';
 import { isDocumentInScope, isItemInScope, type ShareTerms } from '../../../domain/shareRecords';
 import type { VaultDocument, VaultItem } from '../../../domain/vaultContent';
 import { useVaultDocuments } from '../../../store/documentStore';
 import { useOwnVaultId, useVaultItems } from '../../../store/vaultStore';
-import { sortByTitle } from '../../Vault/home/listEntries';
 import { getCategoryName } from '../../Vault/text/categoryText';
 
 export interface VaultRecords {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../components';
 import type { CategoryId } from '../../../domain/items/categories/categoryTypes';
-import type { ItemGroup } from './listEntries';
+import type { ItemGroup } from '../../../domain/items/itemLists';
 
 interface CategoryChipsProps {
   groups: ItemGroup[];

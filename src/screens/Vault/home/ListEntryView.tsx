@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardRow, SectionHeader } from '../../../components';
 import { CATEGORY_DEFINITIONS, getCategoryDefinition } from '../../../domain/items/categories';
+import { isReadable, type ItemGroup } from '../../../domain/items/itemLists';
 import { computeSubtotal, computeTotal, listSecuredLoans } from '../../../domain/items/totals';
 import { isItemInScope } from '../../../domain/shareRecords';
 import type { UnreadableItem, VaultItem } from '../../../domain/vaultContent';
@@ -14,7 +15,7 @@ import { ItemRow, UnreadableItemRow } from '../components/ItemRow';
 import { OwnerMenu } from '../components/OwnerMenu';
 import { useAmountFormatters } from '../hooks/useAmountFormatters';
 import { getCategoryName } from '../text/categoryText';
-import { isReadable, type ItemGroup, type ListEntry } from './listEntries';
+import type { ListEntry } from './listEntries';
 
 function GroupHeader({ group: { categoryId, items } }: { group: ItemGroup }) {
   const { t } = useTranslation();

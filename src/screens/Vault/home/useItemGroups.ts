@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCategoryDefinition } from '../../../domain/items/categories';
+import { groupByCategory, type ItemGroup, sortByTitle } from '../../../domain/items/itemLists';
 import type { ItemPayload } from '../../../domain/items/itemPayload';
 import { createSearchIndex, searchItems } from '../../../domain/items/search';
 import type { ItemKind } from '../../../domain/records';
 import { useVaultItems } from '../../../store/vaultStore';
 import { getCategoryName } from '../text/categoryText';
-import { groupByCategory, type ItemGroup, sortByTitle } from './listEntries';
 
 /** The groups of one kind, or of every kind that matches `query` when it is not null. */
 export function useItemGroups(vaultId: string, kind: ItemKind, query: string | null): ItemGroup[] {

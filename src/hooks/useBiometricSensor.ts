@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAccountStore } from '../../../store/accountStore';
+import { useAccountStore } from '../store/accountStore';
 
 const SENSOR_ICONS = { face: 'face-recognition', fingerprint: 'fingerprint' } as const;
 

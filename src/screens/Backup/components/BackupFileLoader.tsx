@@ -10,7 +10,7 @@ import { BackupPhraseForm } from './BackupPhraseForm';
 import { ProgressScreen } from './ProgressScreen';
 
 /** Shows the steps that open the chosen file, and then `children`. A lock repeats the steps. */
-export function BackupFileGate({ children }: { children: (backup: OpenedBackup) => ReactNode }) {
+export function BackupFileLoader({ children }: { children: (backup: OpenedBackup) => ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = useBackupFileState();
