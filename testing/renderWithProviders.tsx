@@ -34,6 +34,7 @@ export function renderWithProviders(element: ReactElement, options: RenderOption
       RootProvider: Fragment,
       FormScrollView: ScrollView,
       KeyboardStickyView: Fragment,
+      FocusScope: Fragment,
       KeyboardAvoidingView: View,
       ...options.dependencies?.components,
     },

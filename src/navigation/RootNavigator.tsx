@@ -1,3 +1,5 @@
+import type { PropsWithChildren } from 'react';
+
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { BackupContentsScreen } from '../screens/Backup/BackupContentsScreen';
 import { BackupDocumentScreen } from '../screens/Backup/BackupDocumentScreen';
@@ -27,6 +29,7 @@ import { ItemHistoryScreen } from '../screens/Sync/ItemHistoryScreen';
 import { DeletedRecordsScreen } from '../screens/Vault/DeletedRecordsScreen';
 import { ItemDetailScreen } from '../screens/Vault/ItemDetailScreen';
 import { ItemEditorScreen } from '../screens/Vault/ItemEditorScreen';
+import { useDependencies } from '../store/appContext';
 import { useAppTheme } from '../theme';
 import { createSplitStackNavigator } from './createSplitStackNavigator';
 import { TabNavigator } from './TabNavigator';
@@ -34,12 +37,22 @@ import type { RootStackParamList } from './types';
 
 const Stack = createSplitStackNavigator<RootStackParamList>();
 
+function FocusedScreen({ children }: PropsWithChildren) {
+  const { FocusScope } = useDependencies().components;
+  return <FocusScope>{children}</FocusScope>;
+}
+
+function renderScreenLayout({ children }: PropsWithChildren) {
+  return <FocusedScreen>{children}</FocusedScreen>;
+}
+
 export function RootNavigator() {
   const { animation } = useAppTheme();
   const isWideLayout = useIsWideLayout();
   const isAnimated = animation.scale > 0 && !isWideLayout;
   return (
     <Stack.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, animation: isAnimated ? 'default' : 'none' }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

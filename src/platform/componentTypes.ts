@@ -39,6 +39,8 @@ export interface PlatformComponents {
   KeyboardStickyView: ComponentType<PropsWithChildren>;
   /** Keeps a sheet or a dialog above the keyboard, by padding its own bottom edge. */
   KeyboardAvoidingView: ComponentType<ViewProps>;
+  /** Wraps a stack screen, and moves the keyboard focus into it and back. */
+  FocusScope: ComponentType<PropsWithChildren>;
   DatePicker: ComponentType<DatePickerProps>;
   CameraCapture: ComponentType<CameraCaptureProps>;
   PdfViewer: ComponentType<PdfViewerProps>;

@@ -1,5 +1,5 @@
-import { Fragment } from 'react';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Fragment } from 'react';
 import HapticFeedback from 'react-native-haptic-feedback';
 import InAppReview from 'react-native-in-app-review';
 import { getLocales } from 'react-native-localize';

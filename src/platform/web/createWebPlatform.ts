@@ -9,6 +9,7 @@ import { createWebCryptoProvider } from './cryptoProvider';
 import { DatePicker } from './DatePicker';
 import { FileDropZone } from './FileDropZone';
 import { createWebFilePicker } from './filePicker';
+import { FocusScope } from './FocusScope';
 import { createWebImageProcessor } from './imageProcessor';
 import { createWebInstanceLock } from './instanceLock';
 import { PdfViewer } from './pdf/PdfViewer';
@@ -41,6 +42,7 @@ export function createWebPlatform(): PlatformDependencies {
       FormScrollView: ScrollView,
       KeyboardStickyView: Fragment,
       KeyboardAvoidingView: View,
+      FocusScope,
       DatePicker,
       CameraCapture,
       PdfViewer,
