@@ -19,6 +19,7 @@ body {
   /* The splash screen's colour, shown while the script loads. */
   background: #004d46;
   -webkit-font-smoothing: antialiased;
+  text-wrap-style: pretty;
 }
 
 #root {

@@ -26,6 +26,7 @@ export function Text({
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
+      lineBreakStrategyIOS="push-out"
       {...textProps}
       style={[
         typography[variant],

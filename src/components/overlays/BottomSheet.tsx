@@ -52,7 +52,11 @@ export function BottomSheet({
         </View>
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {subtitle ? <Text color="onSurfaceVariant">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text color="onSurfaceVariant" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
       </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -62,7 +66,7 @@ export function BottomSheet({
 
 const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
-    header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+    header: { paddingTop: spacing.sm },
     handle: {
       alignSelf: 'center',
       width: 40,
@@ -77,6 +81,7 @@ const createStyles = ({ colors }: AppTheme) =>
       paddingRight: spacing.sm,
     },
     title: { flex: 1 },
-    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+    subtitle: { marginTop: -spacing.sm },
+    content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
     footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   });

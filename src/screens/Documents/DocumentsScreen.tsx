@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +17,7 @@ import { useVaultDocuments } from '../../store/documentStore';
 import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId, useVaultItems } from '../../store/vaultStore';
 import { spacing } from '../../theme';
+import { DeletedRecordsLink } from '../Vault/components/DeletedRecordsLink';
 import { LoadingVaultState } from '../Vault/home/LoadingVaultState';
 import { DocumentNotices } from './components/DocumentNotices';
 import { DocumentRow } from './components/DocumentRow';
@@ -27,7 +27,6 @@ import { DocumentDropZone } from './intake/DocumentDropZone';
 
 export function DocumentsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const vaultId = useOwnVaultId();
   const vault = useVaultDocuments(vaultId);
   const items = useVaultItems(vaultId)?.items;
@@ -79,20 +78,13 @@ export function DocumentsScreen() {
         variant="tab"
         title={t('documents.title')}
         actions={
-          <>
+          documents.length > 0 && (
             <IconButton
-              icon="delete-restore"
-              label={t('documents.list.recentlyDeleted')}
-              onPress={() => navigation.navigate('DeletedRecords')}
+              icon="file-plus-outline"
+              label={t('documents.list.add')}
+              onPress={openSheet}
             />
-            {documents.length > 0 && (
-              <IconButton
-                icon="file-plus-outline"
-                label={t('documents.list.add')}
-                onPress={openSheet}
-              />
-            )}
-          </>
+          )
         }
         onRefresh={syncNow}
         listHeader={
@@ -122,6 +114,7 @@ export function DocumentsScreen() {
           </CardRow>
         )}
         listEmpty={renderEmptyList()}
+        listFooter={Boolean(vault?.deletedDocuments.length) && <DeletedRecordsLink />}
       />
     </DocumentDropZone>
   );

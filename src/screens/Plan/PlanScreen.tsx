@@ -1,17 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  CardGroup,
-  ListRow,
-  Notice,
-  Screen,
-  Section,
-  showToast,
-  SkeletonList,
-} from '../../components';
+import { CardGroup, ListRow, Notice, Screen, Section, showToast } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { type BillingAction, useBillingOptions } from '../../store/billingStore';
 import { usePlanUsage } from '../../store/syncStore';
+import { LoadingVaultState } from '../Vault/home/LoadingVaultState';
 import { PlanActions } from './PlanActions';
 import { PlanComparison } from './PlanComparison';
 import { PlanHero } from './PlanHero';
@@ -55,7 +48,7 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>) {
   if (summary === null) {
     return (
       <Screen title={t('plan.title')}>
-        <SkeletonList />
+        <LoadingVaultState />
       </Screen>
     );
   }

@@ -26,7 +26,7 @@ export function ProfileCard() {
               <Text variant="header" color="onBrand" numberOfLines={2}>
                 {displayName}
               </Text>
-              <Text variant="caption" color="onBrandMuted">
+              <Text variant="caption" color="onBrandMuted" numberOfLines={1} ellipsizeMode="middle">
                 {email}
               </Text>
             </View>

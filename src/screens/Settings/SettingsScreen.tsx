@@ -28,7 +28,7 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('Backup')}
           />
           <ListRow
-            icon="delete-restore"
+            icon="delete-clock-outline"
             title={t('settings.vault.deleted')}
             subtitle={t('settings.vault.deletedHint')}
             onPress={() => navigation.navigate('DeletedRecords')}

@@ -78,7 +78,7 @@ export function FamilyScreen({ navigation, route }: BottomTabScreenProps<TabPara
         </>
       }
       {...createRecordListProps(search.entries)}
-      listHeader={!isSearching && (isLoaded ? shares : <LoadingVaultState />)}
+      listHeader={!isSearching && (isLoaded ? shares : <LoadingVaultState hasHeroCard={false} />)}
       listEmpty={isSearching && <NoResults onClear={() => setQuery('')} />}
       listFooter={
         !isIncoming &&

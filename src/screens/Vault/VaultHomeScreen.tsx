@@ -1,15 +1,16 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconButton, ListScreen, NoResults, SearchField } from '../../components';
+import { IconButton, ListScreen, NoResults, SearchField } from '../../components';
 import { ITEM_KINDS } from '../../domain/records';
 import type { TabParamList } from '../../navigation/types';
 import { useDependencies } from '../../store/appContext';
+import { useProfile } from '../../store/profileStore';
 import { useSyncActions } from '../../store/syncStore';
-import { useOwnVaultId, usePersonName, useVaultItems } from '../../store/vaultStore';
+import { useOwnVaultId, useVaultItems } from '../../store/vaultStore';
 import { NotificationBell } from '../Notifications/NotificationBell';
+import { DeletedRecordsLink } from './components/DeletedRecordsLink';
 import { KindTabs } from './components/KindTabs';
 import { CategoryChips } from './home/CategoryChips';
 import { EmptyKindState } from './home/EmptyKindState';
@@ -28,20 +29,6 @@ function getDayPeriod(hour: number) {
   return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
 }
 
-function DeletedRecordsLink() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Button
-      variant="text"
-      isCompact
-      icon="delete-clock-outline"
-      label={t('vault.deleted.title')}
-      onPress={() => navigation.navigate('DeletedRecords')}
-    />
-  );
-}
-
 export function VaultHomeScreen({
   navigation,
   route,
@@ -52,7 +39,7 @@ export function VaultHomeScreen({
   const vaultId = useOwnVaultId();
   const vault = useVaultItems(vaultId);
   const ownerName = useOwnerName(vaultId);
-  const displayName = usePersonName()(vaultId);
+  const { displayName } = useProfile();
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
@@ -87,7 +74,7 @@ export function VaultHomeScreen({
     <ListScreen
       variant="tab"
       eyebrow={t(`vault.home.greeting.${getDayPeriod(new Date(clock.getTime()).getHours())}`)}
-      title={displayName?.split(' ')[0] ?? t('common.appName')}
+      title={displayName.split(' ')[0]}
       actions={
         <>
           <IconButton

@@ -49,7 +49,7 @@ function SkippedRows({ plan: { presentCount, deletedCount } }: { plan: RestorePl
       />
       {deletedCount > 0 && (
         <ListRow
-          icon="delete-restore"
+          icon="delete-clock-outline"
           tone="warning"
           title={t('backup.restore.deleted', { count: deletedCount })}
           subtitle={t('backup.restore.deletedHint')}

@@ -10,6 +10,9 @@ import { spacing } from '../../../theme';
 import { formatFileSummary, LABEL_APPEARANCES } from './documentAppearance';
 import { DocumentThumbnail } from './DocumentThumbnail';
 
+/** The longest item title, in characters, that a tag shows instead of a count. */
+const MAX_TAG_LENGTH = 24;
+
 interface DocumentRowProps {
   document: VaultDocument;
   /** The titles of the items that the document is attached to. */
@@ -23,8 +26,11 @@ export function DocumentRow({ document, itemTitles = [] }: DocumentRowProps) {
   const upload = useDocumentStore(state => state.uploads[document.id]);
   const isSelected = useSelectedDetailId() === document.id;
   const { file_name, label, original_location } = document.payload;
-  const attachmentText =
-    itemTitles.length > 1 ? t('common.recordCount', { count: itemTitles.length }) : itemTitles[0];
+  const hasShortAttachmentText =
+    itemTitles.length < 2 && itemTitles.join().length <= MAX_TAG_LENGTH;
+  const attachmentText = hasShortAttachmentText
+    ? itemTitles[0]
+    : t('common.recordCount', { count: itemTitles.length });
 
   const tags = Boolean(label ?? attachmentText ?? upload) && (
     <>
@@ -50,7 +56,7 @@ export function DocumentRow({ document, itemTitles = [] }: DocumentRowProps) {
     <>
       <ListRow
         title={file_name}
-        subtitle={[formatFileSummary(t, document), original_location].filter(Boolean).join(' · ')}
+        subtitle={original_location || formatFileSummary(t, document)}
         leading={<DocumentThumbnail document={document} />}
         tags={tags}
         isSelected={isSelected}

@@ -10,7 +10,7 @@ export function OwnSummaryRow() {
   const vaultId = useOwnVaultId();
   return (
     <ListRow
-      icon="clipboard-text-outline"
+      icon="hand-heart-outline"
       title={t('navigation.pages.PreparednessSummary')}
       subtitle={t('preparedness.summary.entryHint')}
       onPress={() => navigation.navigate('PreparednessSummary', { vaultId })}
