@@ -5,6 +5,7 @@ import { createFamily, createSharingFamily } from '../testing/server/shareScenar
 import { createTestAccount } from '../testing/server/testDevice';
 import { addItems, createActiveShare } from '../testing/server/vaultScenarios';
 import { enterPin, unlockApp } from './support/appActions';
+import { triggerAutoLock } from './support/autoLock';
 import { expect, test } from './support/fixtures';
 import {
   fillTextboxes,
@@ -168,3 +169,21 @@ test(
     await expect(getItemRow(page, 'Savings')).toBeVisible();
   },
 );
+
+test('a share draft continues at its step after a lock', async ({ server, openUnlockedPage }) => {
+  const owner = await createTestAccount(server);
+  await addItems(owner, [createTestItemContent()]);
+  const page = await openUnlockedPage(owner);
+  await openFamilyTab(page, 'Sharing');
+  await getButton(page, 'New share').click();
+  await enterGranteeEmail(page, 'arjun@example.com');
+  await page.getByRole('checkbox', { name: 'SBI Savings' }).click();
+  await getButton(page, 'Continue').click();
+
+  await triggerAutoLock(page);
+  await unlockApp(page);
+
+  await getButton(page, 'Continue').click();
+  await expect(getVisibleText(page, 'arjun@example.com')).toBeVisible();
+  await expect(getVisibleText(page, 'Sees 1 record')).toBeVisible();
+});

@@ -12,6 +12,10 @@ async function setPageVisibility(page: Page, visibilityState: 'hidden' | 'visibl
 /** Keeps the page in the background for long enough that the app locks. */
 export async function triggerAutoLock(page: Page): Promise<void> {
   await setPageVisibility(page, 'hidden');
-  await page.clock.setSystemTime(Date.now() + AUTO_LOCK_DELAY_MS + 1000);
+  // `page.clock` would also reset `performance.now`, which the Lock screen reads as a lockout.
+  await page.evaluate(offsetMs => {
+    const getRealTime = Date.now;
+    Date.now = () => getRealTime() + offsetMs;
+  }, AUTO_LOCK_DELAY_MS + 1000);
   await setPageVisibility(page, 'visible');
 }

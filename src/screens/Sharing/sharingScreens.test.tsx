@@ -65,7 +65,7 @@ describe('ShareEditor', () => {
     const share = createTestShareView({ record: { scope: 'items', item_ids: [ITEM.id] } });
     const { updateShare } = await renderOwnerScreen('ShareEditor', share);
 
-    await userEvent.press(screen.getByRole('radio', { name: /My whole vault/ }));
+    await userEvent.press(await screen.findByRole('radio', { name: /My whole vault/ }));
     await pressButton('Continue');
     await pressButton('Continue');
     await pressButton('Save changes');
@@ -78,7 +78,7 @@ describe('ShareEditor', () => {
     const share = createTestShareView({ record: { scope: 'items', item_ids: [ITEM.id] } });
     await renderOwnerScreen('ShareEditor', share);
 
-    await userEvent.press(screen.getByRole('checkbox', { name: /SBI Savings/ }));
+    await userEvent.press(await screen.findByRole('checkbox', { name: /SBI Savings/ }));
     await pressButton('Continue');
 
     expect(screen.getByText('Choose at least one record or document to share.')).toBeOnTheScreen();

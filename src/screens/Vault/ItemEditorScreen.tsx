@@ -2,9 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { itemDraftSchema } from '../../domain/items/form/itemDraft';
 import { ITEM_CATEGORIES, ITEM_KINDS } from '../../domain/records';
 import type { RootScreenProps } from '../../navigation/types';
-import { useItemDraft } from '../../store/itemDraftStore';
+import { useStoredDraft } from '../../store/draftStore';
 import { useLanguage } from '../../store/preferencesStore';
 import { usePlanUsage } from '../../store/syncStore';
 import { useOwnVaultId, useVaultItem, useVaultRole } from '../../store/vaultStore';
@@ -13,6 +14,10 @@ import { createEditDraft, createNewItemDraft, type NewItemParams } from './edito
 import { ItemForm } from './editor/ItemForm';
 import { useIsVaultLoading } from './hooks/useIsVaultLoading';
 
+function useItemDraft(draftId: string) {
+  return useStoredDraft(`item_draft/${draftId}`, itemDraftSchema);
+}
+
 function NewItemEditor({ draftId, params }: { draftId: string; params: NewItemParams }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -20,7 +25,8 @@ function NewItemEditor({ draftId, params }: { draftId: string; params: NewItemPa
   const vaultId = useOwnVaultId();
   const { canAddAsset } = usePlanUsage();
   const { draftStorage, storedDraft } = useItemDraft(draftId);
-  const { category, template } = params;
+  const { category, template, holderItemId = '' } = params;
+  const holders = useVaultItem(vaultId, holderItemId)?.payload.holders;
   // Decided once: saving the last asset that fits must not lead to Plan.
   const [isBlocked] = useState(params.kind === 'asset' && !canAddAsset);
 
@@ -37,7 +43,7 @@ function NewItemEditor({ draftId, params }: { draftId: string; params: NewItemPa
     <ItemForm
       vaultId={vaultId}
       itemId={null}
-      initialDraft={storedDraft ?? createNewItemDraft(t, language, params)}
+      initialDraft={storedDraft ?? createNewItemDraft(t, language, params, holders)}
       isDraftRestored={storedDraft !== null}
       draftStorage={draftStorage}
     />
@@ -86,6 +92,8 @@ export function ItemEditorScreen({ route: { params } }: RootScreenProps<'ItemEdi
   if (!ITEM_KINDS.includes(params?.kind) || !ITEM_CATEGORIES.includes(params.category)) {
     return <ItemPlaceholderScreen cause="unavailable" />;
   }
-  const draftId = ['new', params.kind, params.category, params.template].join('_');
+  const draftId = ['new', params.kind, params.category, params.template, params.holderItemId].join(
+    '_',
+  );
   return <NewItemEditor key={draftId} draftId={draftId} params={params} />;
 }

@@ -2,8 +2,12 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** A back stack that Android's Back button follows. Without `onExit`, Back leaves the app. */
-export function useStepStack<Step>(firstStep: Step, onExit?: () => void) {
-  const [laterSteps, setLaterSteps] = useState<Step[]>([]);
+export function useStepStack<Step>(
+  firstStep: Step,
+  onExit?: () => void,
+  initialLaterSteps: Step[] = [],
+) {
+  const [laterSteps, setLaterSteps] = useState(initialLaterSteps);
   const canGoBack = laterSteps.length > 0 || onExit !== undefined;
 
   function goBack() {

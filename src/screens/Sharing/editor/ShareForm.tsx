@@ -1,5 +1,5 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, showToast, StepIndicator } from '../../../components';
@@ -7,6 +7,7 @@ import type { ScreenFrameProps } from '../../../components/layout/ScreenFrame';
 import type { ShareTerms } from '../../../domain/shareRecords';
 import { areTermsEqual, normalizeShareTerms } from '../../../domain/sharing/shareTerms';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
+import type { DraftStorage } from '../../../store/draftStore';
 import { useSharingActions } from '../../../store/sharingStore';
 import { useStepStack } from '../../Onboarding/hooks/useStepStack';
 import { useDiscardGuard } from '../../Vault/editor/useDiscardGuard';
@@ -14,28 +15,49 @@ import { AccessStep } from './AccessStep';
 import { PersonStep } from './PersonStep';
 import { ReviewStep } from './ReviewStep';
 import { ScopeStep } from './ScopeStep';
-import { createShareDraft, type InitialRecord } from './shareDraft';
-
-const STEPS = ['person', 'scope', 'access', 'review'] as const;
-type Step = (typeof STEPS)[number];
+import {
+  createShareDraft,
+  type InitialRecord,
+  SHARE_STEPS,
+  type ShareDraft,
+  type ShareStep,
+  type StoredShareDraft,
+} from './shareDraft';
 
 interface ShareFormProps {
   /** Read once. A sync during the edit does not change the draft. */
   initialShare: ShareView | undefined;
   initialRecord: InitialRecord;
+  /** Where the editor was when the app locked. */
+  restoredState: { draft: ShareDraft; step: ShareStep } | null;
+  draftStorage: DraftStorage<StoredShareDraft>;
 }
 
-export function ShareForm({ initialShare, initialRecord }: ShareFormProps) {
+export function ShareForm({
+  initialShare,
+  initialRecord,
+  restoredState,
+  draftStorage,
+}: ShareFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const { createShare, updateShare } = useSharingActions();
   const [initialDraft] = useState(() => createShareDraft(initialShare, initialRecord));
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState(restoredState?.draft ?? initialDraft);
   const firstStep = initialDraft.baseShare === null ? 'person' : 'scope';
-  const { step, pushStep, goBack } = useStepStack<Step>(firstStep);
+  const steps = SHARE_STEPS.slice(SHARE_STEPS.indexOf(firstStep));
+  const restoredSteps = restoredState ? steps.slice(1, steps.indexOf(restoredState.step) + 1) : [];
+  const { step, pushStep, goBack } = useStepStack<ShareStep>(firstStep, undefined, restoredSteps);
   const guard = useDiscardGuard(
     draft.email !== initialDraft.email || !areTermsEqual(draft.terms, initialDraft.terms),
   );
+
+  useEffect(() => {
+    const { baseShare, email, terms } = draft;
+    const shareId = baseShare?.record.id ?? null;
+    void draftStorage.writeDraft({ route_key: routeKey, step, share_id: shareId, email, terms });
+  }, [draftStorage, routeKey, step, draft]);
 
   async function submitDraft() {
     const { baseShare, email, terms } = draft;
@@ -54,7 +76,6 @@ export function ShareForm({ initialShare, initialRecord }: ShareFormProps) {
     navigation.goBack();
   }
 
-  const steps = STEPS.slice(STEPS.indexOf(firstStep));
   const isChange = step !== 'person' && draft.baseShare !== null;
   const frameProps: ScreenFrameProps = {
     title: t(isChange ? 'sharing.editor.changeTitle' : 'sharing.newShare'),

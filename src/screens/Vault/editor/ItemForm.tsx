@@ -21,7 +21,7 @@ import type { ItemDraft } from '../../../domain/items/form/itemDraft';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useDocumentActions } from '../../../store/documentStore';
-import type { ItemDraftStorage } from '../../../store/itemDraftStore';
+import type { DraftStorage } from '../../../store/draftStore';
 import { useVaultActions } from '../../../store/vaultStore';
 import { useToday } from '../hooks/useToday';
 import { ItemFormFields } from './ItemFormFields';
@@ -34,7 +34,7 @@ interface ItemFormProps {
   /** Read once. A sync during the edit changes neither the fields nor the base version. */
   initialDraft: ItemDraft;
   isDraftRestored: boolean;
-  draftStorage: ItemDraftStorage;
+  draftStorage: DraftStorage<ItemDraft>;
 }
 
 export function ItemForm({

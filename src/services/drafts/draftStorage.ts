@@ -1,24 +1,25 @@
-import { type ItemDraft, itemDraftSchema } from '../../domain/items/form/itemDraft';
+import type * as z from 'zod';
+
 import { createMutex } from '../session/mutex';
 import type { EncryptedStorage } from '../session/sessionContext';
 
 /**
  * Keeps one editor's draft across a lock or a restart. No call rejects: the form still holds the
- * text, and failing storage is reported to the user when the item itself is saved.
+ * text, and failing storage is reported to the user when the form itself is saved.
  */
-export interface ItemDraftStorage {
-  readDraft(): Promise<ItemDraft | null>;
-  writeDraft(draft: ItemDraft): Promise<void>;
+export interface DraftStorage<Draft> {
+  readDraft(): Promise<Draft | null>;
+  writeDraft(draft: Draft): Promise<void>;
   removeDraft(): Promise<void>;
   /** Removes the draft and ignores later writes, such as one caused by a field losing focus. */
   closeDraft(): Promise<void>;
 }
 
-export function createItemDraftStorage(
+export function createDraftStorage<Draft>(
   encryptedStorage: EncryptedStorage,
-  draftId: string,
-): ItemDraftStorage {
-  const name = `item_draft/${draftId}`;
+  name: string,
+  schema: z.ZodType<Draft>,
+): DraftStorage<Draft> {
   // Encryption is asynchronous, so an unordered write could land after the draft's removal.
   const mutex = createMutex();
   let isClosed = false;
@@ -27,7 +28,7 @@ export function createItemDraftStorage(
   const removeDraft = () => runInOrder(() => encryptedStorage.removeValues([name]));
 
   return {
-    readDraft: () => encryptedStorage.readValue(name, itemDraftSchema).catch(() => null),
+    readDraft: () => encryptedStorage.readValue(name, schema).catch(() => null),
     async writeDraft(draft) {
       if (!isClosed) {
         await runInOrder(() => encryptedStorage.writeValues({ [name]: draft }));

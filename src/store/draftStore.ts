@@ -1,19 +1,19 @@
 import { useEffect, useMemo, useState } from 'react';
+import type * as z from 'zod';
 
-import type { ItemDraft } from '../domain/items/form/itemDraft';
-import { createItemDraftStorage, type ItemDraftStorage } from '../services/drafts/itemDraftStorage';
+import { createDraftStorage, type DraftStorage } from '../services/drafts/draftStorage';
 import { useVaultSession } from './appContext';
 
-export type { ItemDraftStorage };
+export type { DraftStorage };
 
 /** `storedDraft` is undefined until it has been read, and null if there is none. */
-export function useItemDraft(draftId: string) {
+export function useStoredDraft<Draft>(name: string, schema: z.ZodType<Draft>) {
   const { encryptedStorage } = useVaultSession().context;
   const draftStorage = useMemo(
-    () => createItemDraftStorage(encryptedStorage, draftId),
-    [encryptedStorage, draftId],
+    () => createDraftStorage(encryptedStorage, name, schema),
+    [encryptedStorage, name, schema],
   );
-  const [storedDraft, setStoredDraft] = useState<ItemDraft | null>();
+  const [storedDraft, setStoredDraft] = useState<Draft | null>();
 
   useEffect(() => {
     void draftStorage.readDraft().then(setStoredDraft);
