@@ -6,7 +6,7 @@ type WithPartialPayload<Value> = Partial<Omit<Value, 'payload'>> & {
 };
 
 const TEST_VAULT_ID = '00000000-0000-4000-8000-000000000001';
-const TEST_TIME = Date.UTC(2027, 0, 10);
+export const TEST_TIME = Date.UTC(2027, 0, 10);
 
 /** A bank account titled "SBI Savings", unless `overrides` says otherwise. */
 export function createTestItemContent(

@@ -26,11 +26,11 @@ const GRANTEE_ID = '00000000-0000-4000-8000-000000000002';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 const Tab = createBottomTabNavigator<TabParamList>();
-const openSessions: { close(): void }[] = [];
+const openSessions: { closeSession(): void }[] = [];
 
 // A toast's timer would otherwise fire after the test environment is gone.
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => openSessions.splice(0).forEach(session => session.close()));
+afterEach(() => openSessions.splice(0).forEach(session => session.closeSession()));
 
 type VaultRoute = {
   [Name in 'ItemDetail' | 'ItemEditor' | 'DeletedRecords']: [Name, RootStackParamList[Name]];

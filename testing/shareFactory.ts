@@ -1,10 +1,10 @@
 import type { ShareRecord, ShareTerms } from '../src/domain/shareRecords';
 import { normalizeShareTerms } from '../src/domain/sharing/shareTerms';
 import type { ShareView } from '../src/services/sharing/sharingTypes';
+import { TEST_TIME } from './itemFactory';
 
 const TEST_OWNER_ID = '00000000-0000-4000-8000-000000000001';
 const TEST_GRANTEE_ID = '00000000-0000-4000-8000-000000000002';
-const TEST_TIME = Date.UTC(2027, 0, 10);
 
 /** The full vault, view only, unless `overrides` says otherwise. */
 export function createTestTerms(overrides: Partial<ShareTerms> = {}): ShareTerms {

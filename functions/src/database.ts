@@ -1,4 +1,4 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { CollectionReference, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 import type {
   AccountAddressRecord,
@@ -57,4 +57,11 @@ export function getChunkCollection(firestore: Firestore, blobId: string) {
 export function getShareEventCollection(firestore: Firestore, shareId: string) {
   const collection = getCollections(firestore).shares.doc(shareId).collection('events');
   return collection as CollectionReference<ShareEvent, ShareEvent>;
+}
+
+export async function readQueryRecords<Stored extends object>(
+  transaction: Transaction,
+  query: Query<Stored, Stored>,
+): Promise<Stored[]> {
+  return (await transaction.get(query)).docs.map(snapshot => snapshot.data());
 }

@@ -63,6 +63,10 @@ export function getLocalDate(timestamp: Timestamp): CalendarDate {
   return formatISO(timestamp, { representation: 'date' });
 }
 
+export function formatLocalDate(timestamp: Timestamp, language: Language): string {
+  return formatCalendarDate(getLocalDate(timestamp), language);
+}
+
 /** Negative when `to` is earlier. Both dates parse as UTC, which has no daylight saving. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;

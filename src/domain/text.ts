@@ -40,3 +40,8 @@ export function foldText(text: string): string {
 export function countCharacters(text: string): number {
   return [...text].length;
 }
+
+/** Joins the parts that are not empty with a middle dot. */
+export function joinParts(parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { hideMessage } from 'react-native-flash-message';
 import { useStore } from 'zustand';
 
+import { joinParts } from '../domain/text';
 import { OfflineContext } from '../hooks/useIsOffline';
 import { AddDocumentSheet } from '../screens/Documents/intake/AddDocumentSheet';
 import { useVaultSession } from '../store/appContext';
@@ -59,7 +60,7 @@ export function UnlockedApp({ stateCache }: { stateCache: NavigationStateCache }
 
   function formatPageTitle(routeName: string | undefined) {
     const pageName = t(`navigation.pages.${routeName}`, { defaultValue: '' });
-    return [pageName, t('common.appName')].filter(Boolean).join(' · ');
+    return joinParts([pageName, t('common.appName')]);
   }
 
   return (

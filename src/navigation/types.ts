@@ -45,7 +45,7 @@ export type RootStackParamList = {
   RecoverySheet: undefined;
 
   // Plan
-  /** `category` and `template` name the new asset whose editor opens once the plan has room. */
+  /** `category` and `template` name the new asset whose editor opens once the plan allows it. */
   Plan: { limit?: 'assets' | 'shares'; category?: ItemCategory; template?: string } | undefined;
 
   // Backup

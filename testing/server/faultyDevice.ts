@@ -31,7 +31,7 @@ export async function createFaultyDevice(
       await write();
     }
     if (fault !== 'disk_full') {
-      session.close();
+      session.closeSession();
     }
     throw new AppError('storage_failed', fault);
   }
@@ -44,7 +44,7 @@ export async function createFaultyDevice(
   const openSession = () =>
     createVaultSession({ ...device.dependencies, storage: faultyStorage }, { userId, email, keys });
   let session = await openSession();
-  server.addCleanup(() => session.close());
+  server.addCleanup(() => session.closeSession());
 
   /** Resolves to false if `action` failed. After a crash it starts the app again. */
   async function runAction(action: () => Promise<unknown>): Promise<boolean> {

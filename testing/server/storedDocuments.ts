@@ -1,5 +1,8 @@
 import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
+import type { ItemRecord } from '../../src/domain/records';
+import type { TestServer } from './testServer';
+
 /** Every document under `parent`, subcollections included, by path. */
 export async function readAllDocuments(
   parent: Firestore | DocumentReference,
@@ -20,4 +23,8 @@ export async function readAllDocuments(
     );
   }
   return documents;
+}
+
+export async function readStoredItem(server: TestServer, itemId: string): Promise<ItemRecord> {
+  return (await server.collections.items.doc(itemId).get()).data() as ItemRecord;
 }

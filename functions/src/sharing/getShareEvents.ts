@@ -1,5 +1,5 @@
 import { getShareEventsOperation } from '../../../src/domain/operations/shareOperations';
-import { getShareEventCollection } from '../database';
+import { getShareEventCollection, readQueryRecords } from '../database';
 import { defineHandler } from '../defineHandler';
 import { readCallerShare } from './shareChange';
 
@@ -12,7 +12,7 @@ export const getShareEvents = defineHandler(getShareEventsOperation, (context, i
       const query = getShareEventCollection(context.firestore, input.share_id)
         .orderBy('created_at', 'desc')
         .limit(MAX_EVENT_COUNT);
-      return (await transaction.get(query)).docs.map(snapshot => snapshot.data());
+      return readQueryRecords(transaction, query);
     },
     { readOnly: true },
   ),

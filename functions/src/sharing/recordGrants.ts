@@ -6,7 +6,7 @@ import {
   type ShareableRecord,
   type ShareRecord,
 } from '../../../src/domain/shareRecords';
-import { getCollections } from '../database';
+import { getCollections, readQueryRecords } from '../database';
 import type { VaultUpdate } from '../vault/vaultUpdate';
 
 type GrantFields = Pick<EncryptedRecord, 'granted_share_ids' | 'needs_key_rotation'>;
@@ -69,7 +69,7 @@ export async function readAttachedDocuments(
   const query = getCollections(firestore)
     .documents.where('vault_id', '==', item.vault_id)
     .where('item_ids', 'array-contains', item.id);
-  return (await transaction.get(query)).docs.map(snapshot => snapshot.data());
+  return readQueryRecords(transaction, query);
 }
 
 /** Removes the grants of the documents that were in scope only through the deleted `itemId`. */

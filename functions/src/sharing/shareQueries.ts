@@ -7,13 +7,13 @@ import {
   OPEN_SHARE_STATES,
   type ShareRecord,
 } from '../../../src/domain/shareRecords';
-import { getCollections } from '../database';
+import { getCollections, readQueryRecords } from '../database';
 
 export async function readShares(
   transaction: Transaction,
   query: Query<ShareRecord, ShareRecord>,
 ): Promise<ShareRecord[]> {
-  return (await transaction.get(query)).docs.map(snapshot => snapshot.data());
+  return readQueryRecords(transaction, query);
 }
 
 /** The pending and active shares whose `field` equals `value`. */

@@ -3,7 +3,7 @@ import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import type { SyncedRecord } from '../../../src/domain/operations/syncOperations';
 import type { EncryptedRecord } from '../../../src/domain/records';
 import { isRecordGranted, type ShareRecord } from '../../../src/domain/shareRecords';
-import { getCollections } from '../database';
+import { getCollections, readQueryRecords } from '../database';
 import { getGrantReference } from '../sharing/recordGrants';
 
 const MAX_PAGE_RECORD_COUNT = 250;
@@ -37,7 +37,7 @@ async function queryChanges<Stored extends EncryptedRecord>(
     .where('change_sequence', '>', afterSequence)
     .orderBy('change_sequence')
     .limit(MAX_PAGE_RECORD_COUNT + 1);
-  return (await transaction.get(query)).docs.map(snapshot => snapshot.data());
+  return readQueryRecords(transaction, query);
 }
 
 function takePage(records: SyncedRecord[]): SyncedRecord[] {

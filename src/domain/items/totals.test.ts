@@ -13,7 +13,7 @@ function createLoan(payload: Partial<ItemPayload>) {
 }
 
 describe('computeVaultTotals', () => {
-  it('subtracts what is owed from the estimated value', () => {
+  it('subtracts the debt from the estimated value', () => {
     const items = [
       createTestItem({ payload: { value_inr: 500 } }),
       createLoan({ outstanding_inr: 800 }),

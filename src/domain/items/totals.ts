@@ -12,7 +12,7 @@ export interface Total {
 
 export interface VaultTotals {
   estimatedValue: Total;
-  owed: Total;
+  debt: Total;
   netWorthPaise: number;
   /** The cover on the owner's own life. Covers on different lives are never added together. */
   ownerLifeCover: Total;
@@ -48,7 +48,7 @@ export function computeSubtotal(
   items: ItemContent[],
   { headlineKey, totalKeys }: CategoryDefinition,
 ): number | null {
-  const totalName = (['estimatedValue', 'owed'] as const).find(
+  const totalName = (['estimatedValue', 'debt'] as const).find(
     name => totalKeys[name] === headlineKey,
   );
   const total = totalName && computeTotal(items, totalName);
@@ -85,13 +85,13 @@ function computeAllocation(items: ItemContent[]): VaultTotals['allocation'] {
 
 export function computeVaultTotals(items: ItemContent[], ownerName: string): VaultTotals {
   const estimatedValue = computeTotal(items, 'estimatedValue');
-  const owed = computeTotal(items, 'owed');
+  const debt = computeTotal(items, 'debt');
   const lifeCovers = computeLifeCovers(items, ownerName);
 
   return {
     estimatedValue,
-    owed,
-    netWorthPaise: estimatedValue.paise - owed.paise,
+    debt,
+    netWorthPaise: estimatedValue.paise - debt.paise,
     ownerLifeCover: lifeCovers.find(({ person }) => person === OWNER) ?? {
       paise: 0,
       missingCount: 0,

@@ -1,6 +1,6 @@
 import { createTestItem, createTestNominee } from '../../../testing/itemFactory';
 import { CATEGORY_IDS } from '../items/categories';
-import { createEmptyContent } from '../items/form/formValues';
+import { createInitialContent } from '../items/form/formValues';
 import type { ItemPayload } from '../items/itemPayload';
 import { OWNER } from '../items/people';
 import type { VaultItem } from '../vaultContent';
@@ -109,7 +109,7 @@ describe('listClaimSubjects', () => {
 
 describe('getDefaultClaimRoute', () => {
   it.each(CATEGORY_IDS)('has steps for every kind of %s holding', categoryId => {
-    const content = createEmptyContent(categoryId);
+    const content = createInitialContent(categoryId);
     const stepCounts = [{}, { nominees }, { holders: [OWNER, SPOUSE] }].map(payload => {
       const item = { ...content, payload: { ...content.payload, ...payload } };
       return listClaimSteps(getGuideId(item), getDefaultClaimRoute(item)).length;

@@ -2,10 +2,10 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
+import { MAX_ZOOM } from '../../domain/documents/zoomLevels';
 import type { PdfViewerProps } from '../componentTypes';
 
 const FIT_WIDTH_POLICY = 0;
-const MAX_ZOOM = 4;
 
 /** react-native-pdf has no error codes. Both platforms send this message. */
 const PASSWORD_MESSAGE = 'Password required or incorrect password';

@@ -12,7 +12,7 @@ import {
   SearchField,
   SectionHeader,
 } from '../../components';
-import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
+import { formatLocalDate } from '../../domain/calendarDate';
 import type { RootScreenProps } from '../../navigation/types';
 import type { OpenedBackup } from '../../services/backup/readBackup';
 import { useBackupFileActions } from '../../store/backupStore';
@@ -47,7 +47,7 @@ function BackupContents({ backup }: { backup: OpenedBackup }) {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const { manifest, items, documents, omissions } = backup;
-  const date = formatCalendarDate(getLocalDate(manifest.created_at), useLanguage());
+  const date = formatLocalDate(manifest.created_at, useLanguage());
   const isEmpty = items.length + documents.length === 0;
   const damagedNames = documents.flatMap(({ isDamaged, payload }) =>
     isDamaged ? payload.file_name : [],

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CardGroup, Notice, Screen, Section } from '../../components';
-import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
+import { formatLocalDate } from '../../domain/calendarDate';
 import { getCategoryDefinition } from '../../domain/items/categories';
 import { listSecuredLoans } from '../../domain/items/totals';
 import type { RootScreenProps } from '../../navigation/types';
@@ -32,7 +32,7 @@ function BackupItem({ backup, itemId }: { backup: OpenedBackup; itemId: string }
     return <MissingRecord />;
   }
 
-  const date = formatCalendarDate(getLocalDate(manifest.created_at), language);
+  const date = formatLocalDate(manifest.created_at, language);
   const documents = backup.documents.filter(({ item_ids }) => item_ids.includes(itemId));
   const loans = listSecuredLoans(items, itemId);
   return (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
+import { formatLocalDate } from '../../domain/calendarDate';
 import { getPlanPeriod, type PlanPeriod } from '../../domain/planPeriod';
 import { useLanguage } from '../../store/preferencesStore';
 import { useSyncActions, useSyncStore } from '../../store/syncStore';
@@ -25,7 +25,7 @@ export function usePlanSummary(): PlanSummary | null {
   if (period.name === 'free') {
     return { period, title: t('plan.name.free'), description: t('plan.period.free') };
   }
-  const date = formatCalendarDate(getLocalDate(period.endsAt), language);
+  const date = formatLocalDate(period.endsAt, language);
   if (period.name === 'trial') {
     const description = t('plan.period.trial', { count: period.remainingDayCount, date });
     return { period, title: t('plan.name.trial'), description };

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useTranslation } from 'react-i18next';
 
-import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
+import { formatLocalDate } from '../../domain/calendarDate';
 import type { Timestamp } from '../../domain/primitives';
 import { useLanguage } from '../../store/preferencesStore';
 import { useOwnVaultId, usePersonName } from '../../store/vaultStore';
@@ -16,6 +16,6 @@ export function useChangeLabels() {
     getAuthorName: (userId: string) =>
       userId === ownId ? t('sync.you') : (getPersonName(userId) ?? t('sync.someoneElse')),
     formatTime: (time: Timestamp) =>
-      `${formatCalendarDate(getLocalDate(time), language)}, ${lightFormat(time, 'h:mm\u00A0aaa')}`,
+      `${formatLocalDate(time, language)}, ${lightFormat(time, 'h:mm\u00A0aaa')}`,
   };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow, IconButton, Notice, Screen, Text } from '../../components';
-import { formatCalendarDate, getLocalDate } from '../../domain/calendarDate';
+import { formatLocalDate } from '../../domain/calendarDate';
 import { getCategoryDefinition } from '../../domain/items/categories';
 import type { VaultItem } from '../../domain/vaultContent';
 import type { RootScreenProps } from '../../navigation/types';
@@ -35,7 +35,7 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
   }
 
   const isOwner = role === 'owner';
-  const updateDate = formatCalendarDate(getLocalDate(item.updated_at), context.language);
+  const updateDate = formatLocalDate(item.updated_at, context.language);
   const footer = role !== 'viewer' && (
     <ButtonRow>
       {isOwner && (

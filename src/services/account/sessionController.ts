@@ -75,7 +75,7 @@ export function createSessionController(
       onAccountDeleted: () => callbacks.onAccountDeleted(),
     });
     const session = await createVaultSession({ ...dependencies, api: sessionApi }, account);
-    runOnClose(() => session.close());
+    runOnClose(() => session.closeSession());
     runOnClose(watchDisplayName(session));
     runOnClose(startAutoLock(dependencies, () => lockApp()));
     store.setState({ phase: { name: 'unlocked', session }, closeReason: null });

@@ -37,10 +37,10 @@ export interface VaultSession {
   billing: BillingService;
   ratingPrompt: RatingPromptService;
   /** Ends timers, listeners and storage writes. */
-  close(): void;
+  closeSession(): void;
 }
 
-async function startServices(context: SessionContext): Promise<Omit<VaultSession, 'close'>> {
+async function startServices(context: SessionContext): Promise<Omit<VaultSession, 'closeSession'>> {
   const [sync, replica, damagedChanges] = await Promise.all([
     createSyncService(context),
     createReplicaService(context),
@@ -73,7 +73,7 @@ export async function createVaultSession(
   const closeController = new AbortController();
   const closeSignal = closeController.signal;
   const encryptedStorage = createEncryptedStorage(dependencies, account, closeSignal);
-  const close = () => closeController.abort();
+  const closeSession = () => closeController.abort();
   try {
     const services = await startServices({
       ...account,
@@ -81,9 +81,9 @@ export async function createVaultSession(
       encryptedStorage,
       closeSignal,
     });
-    return { ...services, close };
+    return { ...services, closeSession };
   } catch (error) {
-    close();
+    closeSession();
     throw error;
   }
 }

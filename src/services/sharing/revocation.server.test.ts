@@ -11,6 +11,7 @@ import {
   renameItem,
   syncDevices,
 } from '../../../testing/server/shareScenarios';
+import { readStoredItem } from '../../../testing/server/storedDocuments';
 import { createTestAccount, type SignedInDevice } from '../../../testing/server/testDevice';
 import { setUpTestServer } from '../../../testing/server/testServer';
 import { createActiveShare } from '../../../testing/server/vaultScenarios';
@@ -18,13 +19,8 @@ import { createTestTerms } from '../../../testing/shareFactory';
 import { createRecordKey, wrapRecordKey } from '../../crypto/keyWrapping';
 import { decryptRecord, encryptRecord } from '../../crypto/recordCipher';
 import { MAX_GRANTS_PER_BATCH } from '../../domain/operations/shareOperations';
-import type { ItemRecord } from '../../domain/records';
 
 const server = setUpTestServer();
-
-async function getStoredItem(itemId: string): Promise<ItemRecord> {
-  return (await server.collections.items.doc(itemId).get()).data() as ItemRecord;
-}
 
 /** Returns a function that opens the item's current version with the key that `device` has now. */
 function captureKey(device: SignedInDevice, vaultId: string, itemId: string) {
@@ -33,7 +29,7 @@ function captureKey(device: SignedInDevice, vaultId: string, itemId: string) {
     throw new Error(`The device does not have item ${itemId}`);
   }
   return async function decryptStoredItem() {
-    const stored = await getStoredItem(itemId);
+    const stored = await readStoredItem(server, itemId);
     const context = { ...stored, record_type: 'item' } as const;
     return decryptRecord(device.dependencies.crypto, item.record_key, stored, context);
   };
@@ -43,7 +39,7 @@ function captureKey(device: SignedInDevice, vaultId: string, itemId: string) {
 async function storeItems(owner: SignedInDevice, templateId: string, itemCount: number) {
   const { crypto } = owner.dependencies;
   const { ownWrappingKey } = owner.session.context.keys;
-  const template = await getStoredItem(templateId);
+  const template = await readStoredItem(server, templateId);
   const vaultReference = server.collections.vaults.doc(owner.userId);
   let sequence = (await vaultReference.get()).data()?.change_sequence ?? 0;
   const batch = server.dependencies.firestore.batch();
@@ -109,7 +105,7 @@ describe('revoking a share', () => {
     editor.platform.connectivity.setOnline(true);
     await syncDevices(editor, owner);
     expect(listTitles(owner, owner.userId)).toEqual(['Edited', 'Locker']);
-    expect(await getStoredItem(savingsId)).toMatchObject({ version: 2, key_version: 2 });
+    expect(await readStoredItem(server, savingsId)).toMatchObject({ version: 2, key_version: 2 });
   });
 });
 
@@ -118,7 +114,7 @@ it("rotates the keys at the owner's next sync after the grantee leaves", async (
   await grantee.session.sharing.leaveShare(shareId);
   await syncDevices(owner);
   expect(getShareView(owner, shareId)?.record.ended_by).toBe('grantee');
-  expect(await getStoredItem(savingsId)).toMatchObject({ version: 1, key_version: 2 });
+  expect(await readStoredItem(server, savingsId)).toMatchObject({ version: 1, key_version: 2 });
 });
 
 describe('a share with more grants than one batch', () => {

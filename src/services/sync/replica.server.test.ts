@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { createTestItemContent } from '../../../testing/itemFactory';
+import { readStoredItem } from '../../../testing/server/storedDocuments';
 import {
   createSaveInput,
   disconnectDevice,
@@ -23,13 +24,8 @@ import { setUpTestServer } from '../../../testing/server/testServer';
 import { addItems } from '../../../testing/server/vaultScenarios';
 import { type SyncCursor, syncVaultOperation } from '../../domain/operations/syncOperations';
 import { saveItemOperation } from '../../domain/operations/vaultOperations';
-import type { ItemRecord } from '../../domain/records';
 
 const server = setUpTestServer();
-
-async function readStoredItem(itemId: string): Promise<ItemRecord> {
-  return (await server.collections.items.doc(itemId).get()).data() as ItemRecord;
-}
 
 /** Makes the server send a snapshot of whatever it stores now. */
 async function syncSnapshot({ session, userId }: SignedInDevice): Promise<void> {
@@ -129,7 +125,7 @@ describe('an untrusted server', () => {
 
   it('cannot replace an item with an older version in a snapshot', async () => {
     const { owner, itemId } = await setUpOwner(server);
-    const firstVersion = await readStoredItem(itemId);
+    const firstVersion = await readStoredItem(server, itemId);
     await syncEdit(owner, itemId, { notes: 'Newer' });
     await server.collections.items.doc(itemId).set(firstVersion);
 
@@ -140,7 +136,7 @@ describe('an untrusted server', () => {
 
   it('cannot bring back an older version by hiding the item first', async () => {
     const { owner, itemId } = await setUpOwner(server);
-    const firstVersion = await readStoredItem(itemId);
+    const firstVersion = await readStoredItem(server, itemId);
     await syncEdit(owner, itemId, { notes: 'Newer' });
     await server.collections.items.doc(itemId).delete();
     await syncSnapshot(owner);
@@ -153,7 +149,7 @@ describe('an untrusted server', () => {
 
   it('cannot bring back the key from before a rotation', async () => {
     const { owner, itemId, shareId } = await setUpSharedItem(server, {});
-    const beforeRotation = await readStoredItem(itemId);
+    const beforeRotation = await readStoredItem(server, itemId);
     await owner.session.sharing.revokeShare(shareId);
     await owner.session.sync.syncNow();
     await server.collections.items.doc(itemId).set({ ...beforeRotation, granted_share_ids: [] });
@@ -172,7 +168,7 @@ it("rotates from the server's current version when the device's copy is older", 
   await owner.session.sharing.revokeShare(shareId);
   await owner.session.sync.syncNow();
 
-  expect(await readStoredItem(itemId)).toMatchObject({ version: 2, key_version: 2 });
+  expect(await readStoredItem(server, itemId)).toMatchObject({ version: 2, key_version: 2 });
   expect(getVisibleItem(owner, itemId).payload.notes).toBe('Not yet pulled by the owner');
 });
 

@@ -32,7 +32,7 @@ export type CategoryGroup =
   | 'liability'
   | 'entitlement';
 
-export type TotalName = 'estimatedValue' | 'owed' | 'lifeCover';
+export type TotalName = 'estimatedValue' | 'debt' | 'lifeCover';
 
 export interface NominationRule {
   /** The product's legal maximum, or null if it has none. Exceeding it only shows a hint. */

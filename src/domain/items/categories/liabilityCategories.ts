@@ -5,7 +5,7 @@ const LIABILITY = {
   kind: 'liability',
   group: 'liability',
   headlineKey: 'outstanding_inr',
-  totalKeys: { owed: 'outstanding_inr' },
+  totalKeys: { debt: 'outstanding_inr' },
   nomination: null,
 } as const;
 

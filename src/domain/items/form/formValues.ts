@@ -95,7 +95,7 @@ export function createFormValues(content: ItemContent, language: Language): Item
   return values;
 }
 
-export function createEmptyContent(categoryId: CategoryId): ItemContent {
+export function createInitialContent(categoryId: CategoryId): ItemContent {
   const definition = CATEGORY_DEFINITIONS[categoryId];
   return {
     kind: definition.kind,

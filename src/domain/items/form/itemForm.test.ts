@@ -6,7 +6,7 @@ import { changeCategory, listCategoryChangeLosses } from './categoryChange';
 import { createItemContent } from './formContent';
 import { createItemFormSchema } from './formValidation';
 import {
-  createEmptyContent,
+  createInitialContent,
   createFormValues,
   type ItemFormValues,
   listCarriedFields,
@@ -31,7 +31,7 @@ function listErrorCodes(values: ItemFormValues): string[] {
 
 describe('validation', () => {
   it.each(CATEGORY_IDS)('requires only the title and the institution of %s', categoryId => {
-    expect(listErrorCodes(createValues(createEmptyContent(categoryId)))).toEqual([
+    expect(listErrorCodes(createValues(createInitialContent(categoryId)))).toEqual([
       'title_required',
       'institution_required',
     ]);
@@ -84,7 +84,7 @@ describe('validation', () => {
 
 describe('createItemContent', () => {
   it.each(CATEGORY_IDS)('stores %s so that it resolves to the same category', categoryId => {
-    const emptyContent = createEmptyContent(categoryId);
+    const emptyContent = createInitialContent(categoryId);
 
     const content = createItemContent(createValues(emptyContent), emptyContent.payload, TODAY);
 

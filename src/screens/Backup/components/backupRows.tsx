@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Tag } from '../../../components';
+import { joinParts } from '../../../domain/text';
 import type { VaultItem } from '../../../domain/vaultContent';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { StoredDocument } from '../../../services/backup/readBackup';
@@ -11,7 +12,6 @@ import {
 } from '../../Documents/components/documentAppearance';
 import { DocumentThumbnail } from '../../Documents/components/DocumentThumbnail';
 import { ItemRow } from '../../Vault/components/ItemRow';
-import { joinParts } from '../../Vault/text/nomineeText';
 
 export function BackupItemRow({ item }: { item: VaultItem }) {
   const navigation = useNavigation<RootScreenProps<'BackupContents'>['navigation']>();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Tag, TagRow, Text } from '../../../components';
-import { formatCalendarDate, getLocalDate } from '../../../domain/calendarDate';
+import { formatLocalDate } from '../../../domain/calendarDate';
 import type { VaultDocument } from '../../../domain/vaultContent';
 import { useDocumentStore } from '../../../store/documentStore';
 import { useLanguage } from '../../../store/preferencesStore';
@@ -12,7 +12,7 @@ import { DocumentThumbnail } from '../components/DocumentThumbnail';
 
 export function DocumentHeader({ document }: { document: VaultDocument }) {
   const { t } = useTranslation();
-  const date = formatCalendarDate(getLocalDate(document.created_at), useLanguage());
+  const date = formatLocalDate(document.created_at, useLanguage());
   const isAvailableOffline = useDocumentStore(state => state.offlineDocumentIds.has(document.id));
   return (
     <Card style={styles.card}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, ErrorNotice, IconButton, Screen } from '../../../components';
+import { MIN_ZOOM } from '../../../domain/documents/zoomLevels';
 import type { DocumentSummary } from '../../../domain/vaultContent';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { OpenedDocument } from '../../../services/documents/documentTypes';
@@ -11,7 +12,6 @@ import { type AppTheme, spacing, useThemedStyles } from '../../../theme';
 import { PageSkeleton } from './PageSkeleton';
 import { PasswordPrompt } from './PasswordPrompt';
 import { type PagePosition, ViewerToolbar } from './ViewerToolbar';
-import { MIN_ZOOM } from './zoomLevels';
 
 const ZoomableImage = lazy(() => import('./ZoomableImage'));
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '../../../components';
+import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from '../../../domain/documents/zoomLevels';
 import { spacing } from '../../../theme';
-import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from './zoomLevels';
 
 export interface PagePosition {
   pageNumber: number;

@@ -10,7 +10,7 @@ import {
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MAX_ZOOM, MIN_ZOOM } from './zoomLevels';
+import { MAX_ZOOM, MIN_ZOOM } from '../../../domain/documents/zoomLevels';
 
 interface ZoomableImageProps {
   uri: string;

@@ -7,9 +7,9 @@ import { isRetryableError } from '../../../domain/errors';
 import { SIGN_IN_CODE_LENGTH } from '../../../domain/operations/accountOperations';
 import { normalizeNumericText } from '../../../domain/text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useCountdown } from '../../../hooks/useCountdown';
 import { useDependencies } from '../../../store/appContext';
 import { spacing } from '../../../theme';
-import { useCountdown } from '../../Lock/hooks/useCountdown';
 
 const RESEND_DELAY_MS = 30_000;
 

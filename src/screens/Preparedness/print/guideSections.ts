@@ -16,10 +16,10 @@ import {
   listClaimSteps,
   listClaimTasks,
 } from '../../../domain/preparedness/claimTasks';
+import { joinParts } from '../../../domain/text';
 import type { VaultItem } from '../../../domain/vaultContent';
 import { getCategoryName } from '../../Vault/text/categoryText';
 import type { DisplayContext } from '../../Vault/text/displayFields';
-import { joinParts } from '../../Vault/text/nomineeText';
 import { getDeadlineText, getDisclaimer, getRouteLabel, getStepText } from '../claims/claimText';
 import { html, type SafeHtml } from './html';
 import { renderList, renderRow } from './pageLayout';

@@ -7,10 +7,11 @@ import {
   type Nomination,
 } from '../../../domain/preparedness/summaryGroups';
 import { ITEM_KINDS } from '../../../domain/records';
+import { joinParts } from '../../../domain/text';
 import type { VaultDocument, VaultItem } from '../../../domain/vaultContent';
 import { getCategoryName } from '../../Vault/text/categoryText';
 import type { DisplayContext } from '../../Vault/text/displayFields';
-import { describeNominee, formatNomineeShare, joinParts } from '../../Vault/text/nomineeText';
+import { describeNominee, formatNomineeShare } from '../../Vault/text/nomineeText';
 import { getNominationCondition, listNomineeTotals, listTotals } from '../summary/summaryText';
 import type { Summary } from '../summary/useSummary';
 import { renderGuideSections } from './guideSections';

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeroCard, Notice, Text } from '../../../components';
-import { formatCalendarDate, getLocalDate } from '../../../domain/calendarDate';
+import { formatLocalDate } from '../../../domain/calendarDate';
+import { joinParts } from '../../../domain/text';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useLanguage } from '../../../store/preferencesStore';
 import { useAmountFormatters } from '../../Vault/hooks/useAmountFormatters';
-import { joinParts } from '../../Vault/text/nomineeText';
 import { listTotals } from './summaryText';
 import type { Summary } from './useSummary';
 
@@ -46,7 +46,7 @@ export function SummaryHeader({ summary, isPreview }: { summary: Summary; isPrev
             t(`preparedness.summary.coverage.${coverage}`),
             updatedAt > 0 &&
               t('preparedness.summary.updated', {
-                date: formatCalendarDate(getLocalDate(updatedAt), language),
+                date: formatLocalDate(updatedAt, language),
               }),
             missingText,
           ])}

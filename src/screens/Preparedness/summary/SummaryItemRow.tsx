@@ -8,12 +8,12 @@ import { getCategoryDefinition } from '../../../domain/items/categories';
 import { isNomineeMissing } from '../../../domain/items/nominees';
 import { getPersonName } from '../../../domain/items/people';
 import { getHeadlineAmount } from '../../../domain/items/totals';
+import { joinParts } from '../../../domain/text';
 import type { VaultItem } from '../../../domain/vaultContent';
 import { type AppTheme, spacing, useThemedStyles } from '../../../theme';
 import { CategoryIcon } from '../../Vault/components/CategoryIcon';
 import { useAmountFormatters } from '../../Vault/hooks/useAmountFormatters';
 import { getCategoryName } from '../../Vault/text/categoryText';
-import { joinParts } from '../../Vault/text/nomineeText';
 import { getGuideTitle } from '../claims/claimText';
 import { formatNomineeShares } from './summaryText';
 

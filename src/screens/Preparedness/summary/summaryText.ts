@@ -3,8 +3,9 @@ import type { TFunction } from 'i18next';
 import type { ItemPayload } from '../../../domain/items/itemPayload';
 import { computeVaultTotals } from '../../../domain/items/totals';
 import type { NomineeGroup } from '../../../domain/preparedness/summaryGroups';
+import { joinParts } from '../../../domain/text';
 import type { VaultItem } from '../../../domain/vaultContent';
-import { formatNomineeShare, joinParts } from '../../Vault/text/nomineeText';
+import { formatNomineeShare } from '../../Vault/text/nomineeText';
 
 type AmountFormatter = (paise: number) => string;
 
@@ -13,13 +14,13 @@ export function listTotals(
   { items, ownerName }: { items: VaultItem[]; ownerName: string },
   formatPaise: AmountFormatter,
 ) {
-  const { estimatedValue, owed, ownerLifeCover } = computeVaultTotals(items, ownerName);
+  const { estimatedValue, debt, ownerLifeCover } = computeVaultTotals(items, ownerName);
   const missingCount =
-    estimatedValue.missingCount + owed.missingCount + ownerLifeCover.missingCount;
+    estimatedValue.missingCount + debt.missingCount + ownerLifeCover.missingCount;
   return {
     statistics: [
       { label: t('preparedness.summary.owns'), value: formatPaise(estimatedValue.paise) },
-      { label: t('preparedness.summary.owes'), value: formatPaise(owed.paise) },
+      { label: t('preparedness.summary.owes'), value: formatPaise(debt.paise) },
       { label: t('vault.totals.lifeCover'), value: formatPaise(ownerLifeCover.paise) },
     ],
     missingText: missingCount > 0 ? t('vault.totals.missing', { count: missingCount }) : null,

@@ -6,21 +6,13 @@ import { DetailRow, IconButton, showToast, Text } from '../../../components';
 import type { Deadline } from '../../../domain/items/deadlines';
 import type { FieldDefinition } from '../../../domain/items/fields';
 import { getDialableNumber } from '../../../domain/items/identifiers';
-import { useDependencies } from '../../../store/appContext';
 import type { DisplayField } from '../text/displayFields';
+import { CopyFieldButton } from './CopyFieldButton';
 import { DeadlineTag } from './DeadlineTag';
 
 function IdentifierRow({ label, text, maskedText }: Omit<DisplayField, 'key'>) {
   const { t } = useTranslation();
-  const { clipboard } = useDependencies();
   const [isRevealed, setIsRevealed] = useState(false);
-
-  function copyIdentifier() {
-    clipboard.copyText(text).then(
-      () => showToast(t('vault.item.copied', { label })),
-      () => showToast(t('vault.item.copyFailed'), { tone: 'error' }),
-    );
-  }
 
   return (
     <DetailRow
@@ -36,12 +28,7 @@ function IdentifierRow({ label, text, maskedText }: Omit<DisplayField, 'key'>) {
               onPress={() => setIsRevealed(!isRevealed)}
             />
           )}
-          <IconButton
-            variant="plain"
-            icon="content-copy"
-            label={t('vault.item.copy', { label })}
-            onPress={copyIdentifier}
-          />
+          <CopyFieldButton label={label} text={text} />
         </>
       }
     />

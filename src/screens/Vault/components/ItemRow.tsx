@@ -7,10 +7,10 @@ import { maskIdentifier } from '../../../domain/items/identifiers';
 import { getShortInstitutionName } from '../../../domain/items/institutions';
 import { isNomineeMissing } from '../../../domain/items/nominees';
 import { getHeadlineAmount } from '../../../domain/items/totals';
+import { joinParts } from '../../../domain/text';
 import type { ItemContent, UnreadableItem } from '../../../domain/vaultContent';
 import { useAmountFormatters } from '../hooks/useAmountFormatters';
 import { useToday } from '../hooks/useToday';
-import { joinParts } from '../text/nomineeText';
 import { CategoryIcon } from './CategoryIcon';
 import { DeadlineTag } from './DeadlineTag';
 
@@ -22,7 +22,7 @@ interface ItemRowProps {
   isShared?: boolean;
   isSelected?: boolean;
   /** The outstanding amount of the loans that are secured on the item. */
-  owedPaise?: number;
+  debtPaise?: number;
 }
 
 function formatSubtitle(item: ItemContent): string {
@@ -35,7 +35,7 @@ function formatSubtitle(item: ItemContent): string {
   ]);
 }
 
-export function ItemRow({ item, onPress, isShared, isSelected, owedPaise }: ItemRowProps) {
+export function ItemRow({ item, onPress, isShared, isSelected, debtPaise }: ItemRowProps) {
   const { t } = useTranslation();
   const { formatExact, formatCompact } = useAmountFormatters();
   const [deadline] = listUrgentDeadlines(item, useToday());
@@ -48,11 +48,11 @@ export function ItemRow({ item, onPress, isShared, isSelected, owedPaise }: Item
     isNomineeMissing(item) && (
       <Tag key="nominee" tone="warning" label={t('vault.item.noNominee')} />
     ),
-    owedPaise && (
+    debtPaise && (
       <Tag
-        key="owed"
+        key="debt"
         tone="neutral"
-        label={t('vault.item.owedOnAsset', { amount: formatCompact(owedPaise) })}
+        label={t('vault.item.owedOnAsset', { amount: formatCompact(debtPaise) })}
       />
     ),
     isShared && (

@@ -8,8 +8,8 @@ import {
   type InstitutionSuggestion,
   suggestInstitutions,
 } from '../../../domain/items/institutions';
+import { joinParts } from '../../../domain/text';
 import { spacing } from '../../../theme';
-import { joinParts } from '../text/nomineeText';
 import { useFormInput } from './useFormInput';
 
 interface InstitutionInputProps {

@@ -5,7 +5,7 @@ import {
   type EntitlementTemplate,
   findEntitlementTemplate,
 } from '../../../domain/items/entitlementTemplates';
-import { createEmptyContent, createFormValues } from '../../../domain/items/form/formValues';
+import { createInitialContent, createFormValues } from '../../../domain/items/form/formValues';
 import type { ItemDraft } from '../../../domain/items/form/itemDraft';
 import type { ItemPayload, Person } from '../../../domain/items/itemPayload';
 import type { Language } from '../../../domain/language';
@@ -42,7 +42,7 @@ export function createNewItemDraft(
   holders: Person[] | undefined,
 ): ItemDraft {
   const definition = getCategoryDefinition({ kind, category, payload: { subtype: template } });
-  const content = createEmptyContent(definition.id);
+  const content = createInitialContent(definition.id);
   const entitlementTemplate = kind === 'entitlement' && findEntitlementTemplate(template);
   const payload = {
     ...content.payload,

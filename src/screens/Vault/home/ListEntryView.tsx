@@ -47,7 +47,7 @@ function OwnItemRow({ item }: { item: VaultItem }) {
       item={item}
       isShared={isShared}
       isSelected={selectedId === item.id}
-      owedPaise={computeTotal(loans, 'owed').paise}
+      debtPaise={computeTotal(loans, 'debt').paise}
       onPress={() => navigation.navigate('ItemDetail', { vaultId: item.vault_id, itemId: item.id })}
     />
   );

@@ -48,13 +48,13 @@ export function TotalsCard({ items, ownerName }: { items: VaultItem[]; ownerName
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const totals = useMemo(() => computeVaultTotals(items, ownerName), [items, ownerName]);
   const hasItems = items.length > 0;
-  const missingCount = [totals.estimatedValue, totals.owed, totals.ownerLifeCover].reduce(
+  const missingCount = [totals.estimatedValue, totals.debt, totals.ownerLifeCover].reduce(
     (count, total) => count + total.missingCount,
     0,
   );
   const isOtherLifeCovered = totals.lifeCovers.some(({ person }) => person.name !== null);
   const statistics = [
-    { label: t('vault.totals.owed'), value: formatCompact(totals.owed.paise) },
+    { label: t('vault.totals.owed'), value: formatCompact(totals.debt.paise) },
     { label: t('vault.totals.netWorth'), value: formatCompact(totals.netWorthPaise) },
     {
       label: t(isOtherLifeCovered ? 'vault.totals.ownLifeCover' : 'vault.totals.lifeCover'),

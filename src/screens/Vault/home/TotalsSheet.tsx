@@ -29,7 +29,7 @@ export function TotalsSheet({ totals, ownerName, ...sheetProps }: TotalsSheetPro
     >
       <CardGroup>
         <ListRow title={t('vault.totals.estimatedValue')} {...getRowProps(totals.estimatedValue)} />
-        <ListRow title={t('vault.totals.owed')} {...getRowProps(totals.owed)} />
+        <ListRow title={t('vault.totals.owed')} {...getRowProps(totals.debt)} />
         <ListRow title={t('vault.totals.netWorth')} value={formatExact(totals.netWorthPaise)} />
       </CardGroup>
       {totals.allocation.length > 0 && (

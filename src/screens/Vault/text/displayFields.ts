@@ -12,9 +12,10 @@ import type { ItemPayload } from '../../../domain/items/itemPayload';
 import { getPeople, getPersonName } from '../../../domain/items/people';
 import type { Language } from '../../../domain/language';
 import { formatAmount } from '../../../domain/money';
+import { joinParts } from '../../../domain/text';
 import type { ItemContent } from '../../../domain/vaultContent';
 import { getCategoryName, getFieldLabel, getOptionLabel } from './categoryText';
-import { describeNominee, formatNomineeShare, joinParts } from './nomineeText';
+import { describeNominee, formatNomineeShare } from './nomineeText';
 
 export interface DisplayContext {
   t: TFunction;

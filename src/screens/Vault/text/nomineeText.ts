@@ -4,10 +4,7 @@ import { type CalendarDate, formatCalendarDate } from '../../../domain/calendarD
 import type { Nominee } from '../../../domain/items/itemPayload';
 import { isMinor } from '../../../domain/items/nominees';
 import type { Language } from '../../../domain/language';
-
-export function joinParts(parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import { joinParts } from '../../../domain/text';
 
 /** "60%", or "Alternate 1" for a later nominee of a successive nomination. */
 export function formatNomineeShare(

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../../components';
 import type { ItemFormValues } from '../../../../domain/items/form/formValues';
+import { joinParts } from '../../../../domain/text';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../theme';
-import { formatNomineeShare, joinParts } from '../../text/nomineeText';
+import { formatNomineeShare } from '../../text/nomineeText';
 import { type NomineeActions, NomineeDetails } from './NomineeDetails';
 import { ShareInput } from './ShareInput';
 

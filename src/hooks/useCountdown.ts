@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 
-import { useDependencies } from '../../../store/appContext';
+import { useDependencies } from '../store/appContext';
 
 const TICK_MS = 250;
 
