@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
 import { renderWithProviders } from '../../testing/renderWithProviders';
+import { pressButton } from '../../testing/userActions';
 import { AppError } from '../domain/errors';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { OfflineContext } from '../hooks/useIsOffline';
@@ -20,10 +21,6 @@ import {
 } from '.';
 
 beforeEach(() => jest.useFakeTimers());
-
-async function pressButton(name: string) {
-  await userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function finishAnimations() {
   await act(() => jest.advanceTimersByTimeAsync(1000));

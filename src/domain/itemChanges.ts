@@ -3,7 +3,7 @@ import { dequal } from 'dequal';
 import type { ItemPayload } from './items/itemPayload';
 import type { ItemContent } from './vaultContent';
 
-const EMPTY_PAYLOAD: ItemPayload = {
+export const EMPTY_PAYLOAD: ItemPayload = {
   title: '',
   institution: '',
   identifier: '',

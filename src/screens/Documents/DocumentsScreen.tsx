@@ -18,7 +18,7 @@ import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId, useVaultItems } from '../../store/vaultStore';
 import { spacing } from '../../theme';
 import { DeletedRecordsLink } from '../Vault/components/DeletedRecordsLink';
-import { LoadingVaultState } from '../Vault/home/LoadingVaultState';
+import { LoadingVaultState } from '../Vault/components/LoadingVaultState';
 import { DocumentNotices } from './components/DocumentNotices';
 import { DocumentRow } from './components/DocumentRow';
 import { DocumentsSummary } from './components/DocumentsSummary';

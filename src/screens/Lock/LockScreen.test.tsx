@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createAccountState } from '../../../testing/accountStub';
 import { createManualLifecycle } from '../../../testing/fakes/deviceState';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { AppError } from '../../domain/errors';
 import type { AccountState } from '../../services/account/accountTypes';
 import { LockScreen } from './LockScreen';
@@ -18,10 +19,6 @@ async function renderLockScreen(state: Partial<AccountState>, lifecycle = create
   renderWithProviders(<LockScreen />, { services: { account }, dependencies: { lifecycle } });
   await screen.findByText('Welcome back, Meera');
   return account;
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 describe('LockScreen', () => {

@@ -13,10 +13,10 @@ import {
 } from '../../components';
 import { type CalendarDate, countDaysBetween, formatCalendarDate } from '../../domain/calendarDate';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useToday } from '../../hooks/useToday';
 import { useNotificationActions, useNotificationStore } from '../../store/notificationStore';
 import { useLanguage } from '../../store/preferencesStore';
 import { useSyncActions } from '../../store/syncStore';
-import { useToday } from '../Vault/hooks/useToday';
 import { createNotificationEntries, type NotificationEntry } from './notificationEntries';
 import { NotificationRow } from './NotificationRow';
 

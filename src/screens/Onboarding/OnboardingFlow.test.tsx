@@ -1,22 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { createAccountState } from '../../../testing/accountStub';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton, typeText } from '../../../testing/userActions';
 import { AppError } from '../../domain/errors';
 import { OnboardingFlow } from './OnboardingFlow';
 
 const EMAIL = 'meera@example.com';
 const PHRASE = `${'abandon '.repeat(23)}art`;
 const TICKET = { email: EMAIL, token: 'first', hasAccount: true };
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
-async function typeText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 async function openEmailStep() {
   const account = {

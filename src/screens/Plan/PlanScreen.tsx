@@ -4,7 +4,7 @@ import { CardGroup, ListRow, Notice, Screen, Section, showToast } from '../../co
 import type { RootScreenProps } from '../../navigation/types';
 import { type BillingAction, useBillingOptions } from '../../store/billingStore';
 import { usePlanUsage } from '../../store/syncStore';
-import { LoadingVaultState } from '../Vault/home/LoadingVaultState';
+import { LoadingVaultState } from '../Vault/components/LoadingVaultState';
 import { PlanActions } from './PlanActions';
 import { PlanComparison } from './PlanComparison';
 import { PlanHero } from './PlanHero';
@@ -14,15 +14,15 @@ import { usePlanSummary } from './usePlanSummary';
 function LimitNotice({ limit }: { limit: 'assets' | 'shares' }) {
   const { t } = useTranslation();
   const usage = usePlanUsage();
-  const hasRoom = limit === 'assets' ? usage.canAddAsset : usage.canAddShare;
-  if (hasRoom) {
+  const isBelowLimit = limit === 'assets' ? usage.canAddAsset : usage.canAddShare;
+  if (isBelowLimit) {
     return null;
   }
-  const count = limit === 'assets' ? usage.assetLimit : usage.shareLimit;
+  const maxCount = limit === 'assets' ? usage.assetLimit : usage.shareLimit;
   return (
     <Notice
       tone="warning"
-      title={t(`plan.limit.${limit}.title`, { count })}
+      title={t(`plan.limit.${limit}.title`, { count: maxCount })}
       message={t(`plan.limit.${limit}.${usage.plan}`)}
     />
   );

@@ -11,12 +11,12 @@ import {
   listClaimRoutes,
 } from '../../domain/preparedness/claimTasks';
 import type { VaultItem } from '../../domain/vaultContent';
+import { useIsVaultLoading } from '../../hooks/useIsVaultLoading';
 import type { RootScreenProps } from '../../navigation/types';
 import { useVaultItem } from '../../store/vaultStore';
 import { CategoryIcon } from '../Vault/components/CategoryIcon';
 import { ItemPlaceholderScreen } from '../Vault/components/ItemPlaceholderScreen';
 import { useDisplayContext } from '../Vault/hooks/useDisplayContext';
-import { useIsVaultLoading } from '../Vault/hooks/useIsVaultLoading';
 import { ClaimStepRow } from './claims/ClaimStepRow';
 import {
   getDeadlineText,

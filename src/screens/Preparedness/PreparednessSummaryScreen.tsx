@@ -12,10 +12,10 @@ import {
 } from '../../components';
 import type { Person } from '../../domain/items/itemPayload';
 import { OWNER } from '../../domain/items/people';
+import { useIsVaultLoading } from '../../hooks/useIsVaultLoading';
 import type { RootScreenProps } from '../../navigation/types';
 import { useSyncActions } from '../../store/syncStore';
 import { radii } from '../../theme';
-import { useIsVaultLoading } from '../Vault/hooks/useIsVaultLoading';
 import { AfterDeathCard } from './claims/AfterDeathCard';
 import { createClaimTaskEntries } from './claims/claimTaskEntries';
 import { createBlockEntry, EntryListScreen } from './listEntries';

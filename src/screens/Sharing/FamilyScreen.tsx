@@ -14,7 +14,7 @@ import {
 import type { TabParamList } from '../../navigation/types';
 import { useInvitationCount } from '../../store/sharingStore';
 import { usePlanUsage, useSyncActions, useSyncStore } from '../../store/syncStore';
-import { LoadingVaultState } from '../Vault/home/LoadingVaultState';
+import { LoadingVaultState } from '../Vault/components/LoadingVaultState';
 import { createRecordListProps } from './components/recordList';
 import { IncomingShares } from './family/IncomingShares';
 import { OutgoingShares } from './family/OutgoingShares';

@@ -3,8 +3,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { createTestItem } from '../../../testing/itemFactory';
-import { pressButton, renderInSession } from '../../../testing/renderVaultScreen';
+import { renderInSession } from '../../../testing/renderVaultScreen';
 import { createTestShareView } from '../../../testing/shareFactory';
+import { pressButton } from '../../../testing/userActions';
 import type { RootStackParamList } from '../../navigation/types';
 import type { ShareView } from '../../services/sharing/sharingTypes';
 import { ShareDetailScreen } from './ShareDetailScreen';

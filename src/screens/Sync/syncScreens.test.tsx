@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { createStore } from 'zustand/vanilla';
 
 import { createTestItem, createTestItemContent } from '../../../testing/itemFactory';
 import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton } from '../../../testing/userActions';
 import { AppError } from '../../domain/errors';
 import type { RootScreenProps } from '../../navigation/types';
 import type { SessionContext } from '../../services/session/sessionContext';
@@ -57,10 +58,6 @@ function renderInSession(
   const damagedChanges = { state: createStore(() => ({ count: damagedCount })) };
   renderWithProviders(element, { session: { context, vault, sync, damagedChanges } });
   return vault;
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('a conflict', () => {

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_START_TIME } from '../../../testing/fakes/manualClock';
 import { createTestItem } from '../../../testing/itemFactory';
-import { pressButton, renderVaultScreen } from '../../../testing/renderVaultScreen';
+import { renderVaultScreen } from '../../../testing/renderVaultScreen';
+import { pressButton } from '../../../testing/userActions';
 import { DAY_MS } from '../../domain/primitives';
 
 function createDeletedItem(elapsedDayCount: number) {

@@ -15,6 +15,7 @@ import {
 import { countRetentionDays } from '../../domain/items/softDeletion';
 import { SOFT_DELETE_RETENTION_DAYS } from '../../domain/limits';
 import type { VaultItem } from '../../domain/vaultContent';
+import { useIsVaultLoading } from '../../hooks/useIsVaultLoading';
 import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId, useVaultActions, useVaultItems } from '../../store/vaultStore';
 import {
@@ -23,7 +24,6 @@ import {
 } from '../Documents/components/DeletedDocumentsSection';
 import { CategoryIcon } from './components/CategoryIcon';
 import { useAssetLimitGuard } from './hooks/useAssetLimitGuard';
-import { useIsVaultLoading } from './hooks/useIsVaultLoading';
 
 function DeletedItemRow({ item, dayCount }: { item: VaultItem; dayCount: number }) {
   const { t } = useTranslation();

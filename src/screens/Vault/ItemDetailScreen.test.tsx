@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createTestItem } from '../../../testing/itemFactory';
-import { OWNER_ID, pressButton, renderVaultScreen } from '../../../testing/renderVaultScreen';
+import { OWNER_ID, renderVaultScreen } from '../../../testing/renderVaultScreen';
+import { pressButton } from '../../../testing/userActions';
 
 const item = createTestItem({ payload: { identifier: '001234564821' } });
 const params = { vaultId: OWNER_ID, itemId: item.id };

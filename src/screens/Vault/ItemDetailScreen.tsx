@@ -5,6 +5,7 @@ import { Button, ButtonRow, IconButton, Notice, Screen, Text } from '../../compo
 import { formatLocalDate } from '../../domain/calendarDate';
 import { getCategoryDefinition } from '../../domain/items/categories';
 import type { VaultItem } from '../../domain/vaultContent';
+import { useIsVaultLoading } from '../../hooks/useIsVaultLoading';
 import type { RootScreenProps } from '../../navigation/types';
 import { useSyncActions } from '../../store/syncStore';
 import { useVaultItem, useVaultRole } from '../../store/vaultStore';
@@ -16,7 +17,6 @@ import { ItemPlaceholderScreen } from './components/ItemPlaceholderScreen';
 import { OwnerMenu } from './components/OwnerMenu';
 import { SecuredLoansSection } from './detail/SecuredLoansSection';
 import { useDisplayContext } from './hooks/useDisplayContext';
-import { useIsVaultLoading } from './hooks/useIsVaultLoading';
 import { getCategoryName } from './text/categoryText';
 
 export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDetail'>) {

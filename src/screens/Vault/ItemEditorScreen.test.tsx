@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestItem, createTestNominee } from '../../../testing/itemFactory';
-import { OWNER_ID, pressButton, renderVaultScreen } from '../../../testing/renderVaultScreen';
+import { OWNER_ID, renderVaultScreen } from '../../../testing/renderVaultScreen';
+import { pressButton, typeText } from '../../../testing/userActions';
 import { AppError } from '../../domain/errors';
 import type { SaveItemRequest } from '../../services/vault/vaultTypes';
 
@@ -9,11 +10,6 @@ const NEW_BANK_ACCOUNT = { kind: 'asset', category: 'bank_account' } as const;
 const item = createTestItem({ version: 3 });
 const itemParams = { vaultId: OWNER_ID, itemId: item.id };
 const fiveAssets = Array.from({ length: 5 }, () => createTestItem());
-
-async function typeText(label: string, text: string) {
-  const input = await screen.findByLabelText(label);
-  await act(() => Promise.resolve(fireEvent.changeText(input, text)));
-}
 
 async function saveForm(saveItem: jest.Mock): Promise<SaveItemRequest> {
   await pressButton('Save');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { itemDraftSchema } from '../../domain/items/form/itemDraft';
 import { ITEM_CATEGORIES, ITEM_KINDS } from '../../domain/records';
+import { useIsVaultLoading } from '../../hooks/useIsVaultLoading';
 import type { RootScreenProps } from '../../navigation/types';
 import { useStoredDraft } from '../../store/draftStore';
 import { useLanguage } from '../../store/preferencesStore';
@@ -12,7 +13,6 @@ import { useOwnVaultId, useVaultItem, useVaultRole } from '../../store/vaultStor
 import { ItemPlaceholderScreen } from './components/ItemPlaceholderScreen';
 import { createEditDraft, createNewItemDraft, type NewItemParams } from './editor/initialDraft';
 import { ItemForm } from './editor/ItemForm';
-import { useIsVaultLoading } from './hooks/useIsVaultLoading';
 
 function useItemDraft(draftId: string) {
   return useStoredDraft(`item_draft/${draftId}`, itemDraftSchema);

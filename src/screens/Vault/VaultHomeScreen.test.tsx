@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createTestItem } from '../../../testing/itemFactory';
-import { OWNER_ID, pressButton, renderVaultHome } from '../../../testing/renderVaultScreen';
+import { OWNER_ID, renderVaultHome } from '../../../testing/renderVaultScreen';
+import { pressButton } from '../../../testing/userActions';
 
 const account = createTestItem({ payload: { value_inr: 48_230_000 } });
 const gold = createTestItem({ category: 'other', payload: { title: 'Bangles', subtype: 'gold' } });

@@ -8,7 +8,7 @@ import {
   deleteAccountOperation,
   removeDeviceOperation,
 } from '../../domain/operations/accountOperations';
-import { createMutex } from '../session/mutex';
+import { createMutex } from '../mutex';
 import type { AccountService, AccountState, SignedInAccount } from './accountTypes';
 import { createBiometricUnlock } from './biometricUnlock';
 import { createDeviceRecordStore } from './deviceRecord';

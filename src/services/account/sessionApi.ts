@@ -2,7 +2,7 @@ import type { ServerApi } from '../../api/serverApi';
 import { AppError, getErrorCode } from '../../domain/errors';
 import { renewSessionOperation } from '../../domain/operations/accountOperations';
 import type { Unsubscribe } from '../../platform/types';
-import { createMutex } from '../session/mutex';
+import { createMutex } from '../mutex';
 import { assertSessionOpen, type UnlockedAccount } from '../session/sessionContext';
 
 interface SessionApiOptions {

@@ -4,8 +4,8 @@ import type { ServiceDependencies } from '../../appDependencies';
 import { type ErrorCode, getErrorCode } from '../../domain/errors';
 import type { PickedFile, PickResult } from '../../platform/fileTypes';
 import type { AccountState } from '../account/accountTypes';
+import { createMutex } from '../mutex';
 import type { ObservableState } from '../observableState';
-import { createMutex } from '../session/mutex';
 
 export type DocumentSource = 'camera' | 'gallery' | 'files';
 

@@ -8,7 +8,7 @@ import {
   createDocumentOperation,
   uploadDocumentChunkOperation,
 } from '../../domain/operations/documentOperations';
-import { createMutex } from '../session/mutex';
+import { createMutex } from '../mutex';
 import { assertSessionOpen } from '../session/sessionContext';
 import { type DocumentContext, encryptDocumentMetadata, findQueuedUpload } from './documentContext';
 import type { QueuedUpload } from './documentQueues';

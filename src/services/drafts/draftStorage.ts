@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-import { createMutex } from '../session/mutex';
+import { createMutex } from '../mutex';
 import type { EncryptedStorage } from '../session/sessionContext';
 
 /**

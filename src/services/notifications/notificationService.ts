@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { NOTIFICATION_TYPES, type NotificationRecord } from '../../domain/accountRecords';
+import { createMutex } from '../mutex';
 import type { ObservableState } from '../observableState';
 import { readIntactValue } from '../session/encryptedStorage';
-import { createMutex } from '../session/mutex';
 import type { SessionContext } from '../session/sessionContext';
 import type { SyncService } from '../sync/syncTypes';
 

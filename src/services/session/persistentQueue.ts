@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { createMutex } from '../mutex';
 import type { ObservableState } from '../observableState';
 import { readIntactValue } from './encryptedStorage';
-import { createMutex } from './mutex';
 import type { EncryptedStorage } from './sessionContext';
 
 /** An ordered list that survives a restart. A change shows in `state` only once it is stored. */

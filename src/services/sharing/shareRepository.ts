@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ShareRecord } from '../../domain/shareRecords';
+import { createMutex } from '../mutex';
 import type { ObservableState } from '../observableState';
-import { createMutex } from '../session/mutex';
 import type { SessionContext } from '../session/sessionContext';
 import type { SyncService } from '../sync/syncTypes';
 import type { PeerKeys } from './peerKeys';

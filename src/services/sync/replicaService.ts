@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { createMutex } from '../session/mutex';
+import { createMutex } from '../mutex';
 import type { SessionContext } from '../session/sessionContext';
 import type { VaultAccess } from './recordDecryption';
 import type { ReplicaService, VaultReplica } from './replicaTypes';

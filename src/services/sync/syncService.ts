@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError, type ErrorCode, getErrorCode } from '../../domain/errors';
 import { type AccountReply, syncAccountOperation } from '../../domain/operations/syncOperations';
 import { MINUTE_MS } from '../../domain/primitives';
-import { createMutex } from '../session/mutex';
+import { createMutex } from '../mutex';
 import { assertSessionOpen, type SessionContext } from '../session/sessionContext';
 import { openAccountCache } from './accountCache';
 import { reuseIfEqual } from './reuseIfEqual';

@@ -1,8 +1,8 @@
 import { pickPayloadKeys } from '../../domain/itemChanges';
 import type { Unsubscribe } from '../../platform/types';
+import { createMutex } from '../mutex';
 import type { ObservableState } from '../observableState';
 import { CHANGE_QUEUE_NAMES } from '../session/damagedChanges';
-import { createMutex } from '../session/mutex';
 import { openPersistentQueue } from '../session/persistentQueue';
 import type { EncryptedStorage } from '../session/sessionContext';
 import {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { formatCalendarDate } from '../../calendarDate';
+import { EMPTY_PAYLOAD } from '../../itemChanges';
 import type { Language } from '../../language';
 import { formatAmountInput } from '../../money';
 import type { ItemContent } from '../../vaultContent';
@@ -100,14 +101,7 @@ export function createInitialContent(categoryId: CategoryId): ItemContent {
   return {
     kind: definition.kind,
     category: definition.category,
-    payload: {
-      title: '',
-      institution: '',
-      identifier: '',
-      notes: '',
-      nominees: [],
-      subtype: getInitialSubtype(definition),
-    },
+    payload: { ...EMPTY_PAYLOAD, subtype: getInitialSubtype(definition) },
   };
 }
 

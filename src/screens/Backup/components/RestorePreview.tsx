@@ -14,7 +14,7 @@ interface RestorePreviewProps {
   onConfirm: () => void;
 }
 
-function isLiftedByPremium({ counter, required }: RestoreLimit): boolean {
+function fitsPremiumLimit({ counter, required }: RestoreLimit): boolean {
   return counter === 'asset_count' && required <= PLAN_LIMITS.premium.assetCount;
 }
 
@@ -22,12 +22,12 @@ function LimitNotice({ limit }: { limit: RestoreLimit }) {
   const { t } = useTranslation();
   const formatValue = limit.counter === 'document_bytes' ? formatFileSize : String;
   const values = { required: formatValue(limit.required), maximum: formatValue(limit.maximum) };
-  const advice = isLiftedByPremium(limit) ? 'upgrade' : 'makeRoom';
+  const hintKey = fitsPremiumLimit(limit) ? 'upgrade' : 'makeRoom';
   return (
     <Notice
       tone="warning"
       title={t('backup.limit.title')}
-      message={`${t(`backup.limit.${limit.counter}`, values)} ${t(`backup.limit.${advice}`)}`}
+      message={`${t(`backup.limit.${limit.counter}`, values)} ${t(`backup.limit.${hintKey}`)}`}
     />
   );
 }
@@ -79,7 +79,7 @@ export function RestorePreview({ title, plan, onConfirm }: RestorePreviewProps) 
   }
 
   const footer =
-    limit !== null && isLiftedByPremium(limit) ? (
+    limit !== null && fitsPremiumLimit(limit) ? (
       <Button
         icon="crown-outline"
         label={t('common.seePlans')}

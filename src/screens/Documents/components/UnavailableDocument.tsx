@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, SkeletonList } from '../../../components';
-import { useIsVaultLoading } from '../../Vault/hooks/useIsVaultLoading';
+import { useIsVaultLoading } from '../../../hooks/useIsVaultLoading';
 
 /** Replaces a screen whose document is still syncing, was deleted or is no longer shared. */
 export function UnavailableDocument({ vaultId }: { vaultId: string }) {

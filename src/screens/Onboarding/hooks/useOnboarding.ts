@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStepStack } from '../../../hooks/useStepStack';
 import type { SignedInAccount, SignInTicket } from '../../../services/account/accountTypes';
 import { useAccountActions, useAccountStore } from '../../../store/accountStore';
 import { useLanguage } from '../../../store/preferencesStore';
-import { useStepStack } from './useStepStack';
 
 export type OnboardingStep =
   | 'intro'

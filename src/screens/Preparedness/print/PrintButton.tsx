@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useToday } from '../../../hooks/useToday';
 import { useDependencies } from '../../../store/appContext';
 import { useLanguage } from '../../../store/preferencesStore';
-import { useToday } from '../../Vault/hooks/useToday';
 import type { PageContext } from './pageLayout';
 
 interface PrintButtonProps extends Pick<ComponentProps<typeof Button>, 'label' | 'variant'> {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, CardGroup, type IconName, Notice, SwitchRow } from '../../../components';
 import type { Person } from '../../../domain/items/itemPayload';
-import { useToday } from '../../Vault/hooks/useToday';
+import { useToday } from '../../../hooks/useToday';
 import type { Summary } from '../summary/useSummary';
 import { PrintButton } from './PrintButton';
 import { DEFAULT_PRINT_OPTIONS, type PrintOptions } from './printedFields';

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import { listReadinessChecks } from '../../../domain/preparedness/readinessChecks';
+import { useToday } from '../../../hooks/useToday';
 import { usePrivateStateStore } from '../../../store/privateStateStore';
 import { useSharingStore } from '../../../store/sharingStore';
 import { useOwnVaultId, useVaultItems } from '../../../store/vaultStore';
 import { useOwnerName } from '../../Vault/hooks/useOwnerName';
-import { useToday } from '../../Vault/hooks/useToday';
 
 /** The checks of the own vault. Empty until the vault has loaded. */
 export function useReadinessChecks() {

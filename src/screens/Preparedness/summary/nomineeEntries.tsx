@@ -11,11 +11,11 @@ import {
   type NomineeGroup,
 } from '../../../domain/preparedness/summaryGroups';
 import { joinParts } from '../../../domain/text';
+import { useToday } from '../../../hooks/useToday';
 import { useLanguage } from '../../../store/preferencesStore';
 import { spacing } from '../../../theme';
 import { CategoryIcon } from '../../Vault/components/CategoryIcon';
 import { useAmountFormatters } from '../../Vault/hooks/useAmountFormatters';
-import { useToday } from '../../Vault/hooks/useToday';
 import { describeNominee, formatNomineeShare } from '../../Vault/text/nomineeText';
 import { createBlockEntry, createGroupEntries, type ListEntry, wrapInCard } from '../listEntries';
 import { SummaryItemRow } from './SummaryItemRow';

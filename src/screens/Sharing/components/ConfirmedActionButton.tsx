@@ -18,7 +18,7 @@ export function ConfirmedActionButton({
   ...buttonProps
 }: ConfirmedActionButtonProps) {
   const isOffline = useIsOffline();
-  const [isAsking, setIsAsking] = useState(false);
+  const [hasPendingAction, setIsAsking] = useState(false);
   const action = useAsyncAction(async () => {
     await onConfirm();
     setIsAsking(false);
@@ -28,7 +28,7 @@ export function ConfirmedActionButton({
     <>
       <Button {...buttonProps} isDisabled={isOffline} onPress={() => setIsAsking(true)} />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={hasPendingAction}
         isDestructive={isDestructive}
         icon={buttonProps.icon}
         title={texts.title}

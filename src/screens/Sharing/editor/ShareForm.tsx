@@ -6,11 +6,11 @@ import { ConfirmDialog, showToast, StepIndicator } from '../../../components';
 import type { ScreenFrameProps } from '../../../components/layout/ScreenFrame';
 import type { ShareTerms } from '../../../domain/shareRecords';
 import { areTermsEqual, normalizeShareTerms } from '../../../domain/sharing/shareTerms';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useStepStack } from '../../../hooks/useStepStack';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import type { DraftStorage } from '../../../store/draftStore';
 import { useSharingActions } from '../../../store/sharingStore';
-import { useStepStack } from '../../Onboarding/hooks/useStepStack';
-import { useDiscardGuard } from '../../Vault/editor/useDiscardGuard';
 import { AccessStep } from './AccessStep';
 import { PersonStep } from './PersonStep';
 import { ReviewStep } from './ReviewStep';
@@ -113,7 +113,7 @@ export function ShareForm({
         <ReviewStep frameProps={frameProps} draft={draft} onSubmit={submitDraft} />
       )}
       <ConfirmDialog
-        isVisible={guard.isAsking}
+        isVisible={guard.hasPendingAction}
         isDestructive
         icon="pencil-off-outline"
         title={t('common.discardTitle')}

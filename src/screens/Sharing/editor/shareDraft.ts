@@ -42,7 +42,7 @@ const DEFAULT_TERMS: ShareTerms = {
 
 /**
  * An open `share` is changed in place. An ended one supplies only its address, because no policy
- * vouches for its terms any more.
+ * authenticates its terms any more.
  */
 export function createShareDraft(
   share: ShareView | undefined,

@@ -9,8 +9,8 @@ import { isNomineeMissing } from '../../../domain/items/nominees';
 import { getHeadlineAmount } from '../../../domain/items/totals';
 import { joinParts } from '../../../domain/text';
 import type { ItemContent, UnreadableItem } from '../../../domain/vaultContent';
+import { useToday } from '../../../hooks/useToday';
 import { useAmountFormatters } from '../hooks/useAmountFormatters';
-import { useToday } from '../hooks/useToday';
 import { CategoryIcon } from './CategoryIcon';
 import { DeadlineTag } from './DeadlineTag';
 

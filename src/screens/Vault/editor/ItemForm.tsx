@@ -19,13 +19,13 @@ import { createItemFormSchema } from '../../../domain/items/form/formValidation'
 import type { ItemFormValues } from '../../../domain/items/form/formValues';
 import type { ItemDraft } from '../../../domain/items/form/itemDraft';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useToday } from '../../../hooks/useToday';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useDocumentActions } from '../../../store/documentStore';
 import type { DraftStorage } from '../../../store/draftStore';
 import { useVaultActions } from '../../../store/vaultStore';
-import { useToday } from '../hooks/useToday';
 import { ItemFormFields } from './ItemFormFields';
-import { useDiscardGuard } from './useDiscardGuard';
 
 interface ItemFormProps {
   vaultId: string;
@@ -142,7 +142,7 @@ export function ItemForm({
         />
       </Screen>
       <ConfirmDialog
-        isVisible={guard.isAsking}
+        isVisible={guard.hasPendingAction}
         isDestructive
         icon="pencil-off-outline"
         title={t('common.discardTitle')}

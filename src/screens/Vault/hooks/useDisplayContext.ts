@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../../hooks/useToday';
 import { useLanguage } from '../../../store/preferencesStore';
 import { useVaultItems } from '../../../store/vaultStore';
 import type { DisplayContext } from '../text/displayFields';
 import { useOwnerName } from './useOwnerName';
-import { useToday } from './useToday';
 
 export function useDisplayContext(vaultId: string): DisplayContext {
   const { t } = useTranslation();

@@ -7,14 +7,14 @@ export function useStepStack<Step>(
   onExit?: () => void,
   initialLaterSteps: Step[] = [],
 ) {
-  const [laterSteps, setLaterSteps] = useState(initialLaterSteps);
-  const canGoBack = laterSteps.length > 0 || onExit !== undefined;
+  const [pushedSteps, setPushedSteps] = useState(initialLaterSteps);
+  const canGoBack = pushedSteps.length > 0 || onExit !== undefined;
 
   function goBack() {
-    if (laterSteps.length === 0) {
+    if (pushedSteps.length === 0) {
       onExit?.();
     } else {
-      setLaterSteps(laterSteps.slice(0, -1));
+      setPushedSteps(pushedSteps.slice(0, -1));
     }
   }
 
@@ -32,9 +32,9 @@ export function useStepStack<Step>(
   // Both build on the stack of their own render, so a slow request that ends after the user went
   // back still produces a valid sequence.
   return {
-    step: laterSteps[laterSteps.length - 1] ?? firstStep,
-    pushStep: (step: Step) => setLaterSteps([...laterSteps, step]),
-    replaceStep: (step: Step) => setLaterSteps([...laterSteps.slice(0, -1), step]),
+    step: pushedSteps[pushedSteps.length - 1] ?? firstStep,
+    pushStep: (step: Step) => setPushedSteps([...pushedSteps, step]),
+    replaceStep: (step: Step) => setPushedSteps([...pushedSteps.slice(0, -1), step]),
     goBack,
   };
 }

@@ -16,7 +16,7 @@ export function useDiscardGuard(hasChanges: boolean) {
   });
 
   return {
-    isAsking: pendingAction !== null,
+    hasPendingAction: pendingAction !== null,
     cancelLeaving: () => setPendingAction(null),
     confirmLeaving() {
       setPendingAction(null);
