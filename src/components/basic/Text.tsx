@@ -2,6 +2,9 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { typography, useAppTheme, type ColorName, type TextVariant, type Tone } from '../../theme';
 
+/** The largest type grows less than body text, so that its words still fit on a line. */
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -26,6 +29,7 @@ export function Text({
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
       lineBreakStrategyIOS="push-out"
       {...textProps}
       style={[

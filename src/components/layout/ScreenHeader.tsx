@@ -45,7 +45,11 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {eyebrow ? (
-          <Text variant="caption" color="onSurfaceVariant">
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {eyebrow}
           </Text>
         ) : null}

@@ -26,14 +26,16 @@ export function SectionHeader({
   return (
     <View style={[styles.header, isInList && styles.listHeader]}>
       {icon && <Icon name={icon} tone={tone} size={16} />}
-      <Text variant="captionStrong" tone={tone} isHeading style={styles.title}>
-        {title}
-      </Text>
-      {detail ? (
-        <Text variant="captionStrong" color="onSurfaceVariant" isTabular>
-          {detail}
+      <View style={styles.texts}>
+        <Text variant="captionStrong" tone={tone} isHeading style={styles.title}>
+          {title}
         </Text>
-      ) : null}
+        {detail ? (
+          <Text variant="captionStrong" color="onSurfaceVariant" isTabular>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
       {action && <Button {...action} variant="text" isCompact style={styles.action} />}
     </View>
   );
@@ -58,7 +60,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   listHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  title: { flex: 1, fontWeight: '700' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1, fontWeight: '700' },
   // Keeps the full touch target without making the line taller.
   action: { margin: -spacing.md },
 });

@@ -75,7 +75,6 @@ export function PinLayout(props: PinLayoutProps) {
             variant="display"
             color="onBrand"
             align="center"
-            numberOfLines={2}
             isHeading
             style={onBack && styles.besideBackButton}
           >

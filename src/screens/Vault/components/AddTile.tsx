@@ -4,8 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type IconName, IconTile, Text, Touchable } from '../../../components';
 import { radii, spacing, type Tone } from '../../../theme';
 
-/** The width, at normal text size, from which four labels fit side by side. */
-const FOUR_COLUMN_MIN_WIDTH = 360;
+/** The window width that a column needs, at normal text size, for its longest word. */
+const MIN_COLUMN_WIDTH = 90;
+const MAX_COLUMN_COUNT = 4;
 
 interface AddTileProps {
   label: string;
@@ -16,9 +17,13 @@ interface AddTileProps {
 
 export function AddTile({ label, icon, tone, onPress }: AddTileProps) {
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < FOUR_COLUMN_MIN_WIDTH;
+  const fittingColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
+  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
   return (
-    <Touchable onPress={onPress} style={[styles.tile, isNarrow && styles.wideTile]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, { width: `${Math.floor(100 / columnCount)}%` }]}
+    >
       <IconTile icon={icon} tone={tone} size={52} />
       <Text variant="tag" align="center">
         {label}
@@ -34,12 +39,10 @@ export function AddTileGrid({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   tile: {
-    width: '25%',
     alignItems: 'center',
     gap: 6,
     paddingVertical: spacing.sm,
     paddingHorizontal: 2,
     borderRadius: radii.input,
   },
-  wideTile: { width: '33.33%' },
 });
