@@ -78,7 +78,7 @@ export const SAMPLE_ITEMS = {
   }),
   termInsurance: createItem('asset', 'insurance_life', {
     title: 'LIC term plan',
-    institution: 'Life Insurance Corporation of India',
+    institution: 'LIC',
     identifier: '918273645',
     sum_assured_inr: convertToPaise(1_00_00_000),
     premium_inr: convertToPaise(14_850),

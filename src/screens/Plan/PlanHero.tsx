@@ -22,7 +22,7 @@ export function PlanHero({ summary }: { summary: PlanSummary }) {
             {summary.description}
           </Text>
         </View>
-        <Illustration name={isPremium ? 'premium' : 'trunk'} size={88} isOnBrand />
+        <Illustration name={isPremium ? 'premium' : 'key'} size={88} isOnBrand />
       </View>
     </HeroCard>
   );
