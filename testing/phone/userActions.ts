@@ -3,6 +3,8 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { setAppState } from './fakeSystemModules';
 
+export { typeText } from '../userActions';
+
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => fireEvent.press(button));
@@ -11,11 +13,6 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 export async function pressTab(name: string): Promise<void> {
   const tab = await screen.findByRole('tab', { name });
   await act(async () => fireEvent.press(tab));
-}
-
-export async function typeText(label: string, text: string): Promise<void> {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
 }
 
 /** Presses "+" and then the tile named `tileLabel`, such as "Bank account". */

@@ -19,7 +19,7 @@ export interface ModelContext {
 /** Performs an action through the real services and applies it to the model. */
 export interface ModelStep {
   name: string;
-  run(title: string): Promise<void>;
+  runStep(title: string): Promise<void>;
 }
 
 export async function runAsOwner(
@@ -100,7 +100,7 @@ export function listVaultSteps(context: ModelContext): ModelStep[] {
   ];
   return actions.map(action => ({
     name: action.name,
-    run: title => runAsOwner(context, owner => action(owner, title)),
+    runStep: title => runAsOwner(context, owner => action(owner, title)),
   }));
 }
 

@@ -100,7 +100,7 @@ async function runSequence(context: ModelContext, stepNames: string[]): Promise<
       isVaultStep ? listVaultSteps(context) : listShareSteps(context, random.pickOne(grantees)),
     );
     stepNames.push(step.name);
-    await step.run(`Title ${index}`);
+    await step.runStep(`Title ${index}`);
     await Promise.all(grantees.map(grantee => expectFetchableRecords(context, grantee)));
     await syncAndCheckGrantee(context, random.pickOne(grantees), seenKeys);
     // Keeps repeated invitations to one address below the daily limit.
