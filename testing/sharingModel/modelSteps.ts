@@ -180,5 +180,5 @@ export function listShareSteps(context: ModelContext, grantee: SignedInDevice): 
   const share = context.model.shares.get(grantee.userId);
   const actions =
     share === undefined ? [createShare] : listOpenShareActions(context, grantee, share);
-  return actions.map(run => ({ name: `${run.name}(${grantee.displayName})`, run }));
+  return actions.map(runStep => ({ name: `${runStep.name}(${grantee.displayName})`, runStep }));
 }
