@@ -1,5 +1,5 @@
 import { createSampleFamily } from './support/sampleAccounts';
-import { closeDialog, pressButton, revealText, selectTab } from './support/screenActions';
+import { closeDialog, pressButton, selectTab } from './support/screenActions';
 import { test } from './support/screenTest';
 
 test('readiness and the summary', async ({ server, openUnlockedPage, inspectScreen }) => {
@@ -28,6 +28,5 @@ test('readiness and the summary', async ({ server, openUnlockedPage, inspectScre
 
   await page.goBack();
   await pressButton(page, 'After a death: do these first');
-  await revealText(page, 'A joint holder survives');
   await inspectScreen(page, 'preparedness/first-steps');
 });

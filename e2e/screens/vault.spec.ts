@@ -47,6 +47,10 @@ test('a full vault', async ({ server, openUnlockedPage, inspectScreen }) => {
   await revealText(page, 'SBI Savings');
   await inspectScreen(page, 'vault/home');
 
+  await pressButton(page, 'SBI Savings');
+  await inspectScreen(page, 'vault/detail-bank');
+
+  await page.goBack();
   await pressButton(page, 'How this adds up');
   await inspectScreen(page, 'vault/totals');
 

@@ -80,12 +80,13 @@ export const darkColors: AppColors = {
   shadow: 'rgba(0, 0, 0, 0.45)',
 };
 
+/** Dark enough for a tag's text on its own tint, also in a selected row. */
 export const lightCategoryColors = {
-  bank: '#2563EB',
+  bank: '#1D4ED8',
   investment: '#6D28D9',
-  insurance: '#BE185D',
-  property: '#B45309',
-  retirement: '#0E7490',
+  insurance: '#AD1457',
+  property: '#9A4507',
+  retirement: '#0B657E',
 };
 
 export type CategoryColors = typeof lightCategoryColors;

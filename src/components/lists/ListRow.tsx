@@ -9,7 +9,7 @@ import { Touchable } from '../basic/Touchable';
 import { RowContent, type RowContentProps } from './RowContent';
 
 /** The longest `value`, in characters, that leaves the title enough width beside it. */
-const MAX_INLINE_VALUE_LENGTH = { narrow: 6, regular: 14 };
+const MAX_INLINE_VALUE_LENGTH = { narrow: 6, regular: 15 };
 
 interface ListRowProps extends RowContentProps {
   value?: string | null;
