@@ -20,3 +20,9 @@ it.each([`/records/constructor/${ID}`, '/family/share-editor?itemId=x'])(
     expect(listRouteNames(path)).toBeUndefined();
   },
 );
+
+it('gives the tab beneath a screen an absolute path, for the URL after going back', () => {
+  const state = linking.getStateFromPath?.(`/family/shares/${ID}`, linking.config);
+
+  expect(state?.routes[0]?.state?.routes).toMatchObject([{ name: 'Family', path: '/family' }]);
+});

@@ -64,7 +64,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       return undefined;
     }
     const [, firstSegment = ''] = path.split(/[/?]/);
-    const tabsRoute = getStateFromPath(firstSegment, config)?.routes[0];
+    const tabsRoute = getStateFromPath(`/${firstSegment}`, config)?.routes[0];
     return state && tabsRoute && state.routes.length > 1
       ? { ...state, routes: [tabsRoute, ...state.routes.slice(1)] }
       : state;
