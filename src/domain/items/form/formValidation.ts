@@ -13,6 +13,8 @@ import {
 } from './formValues';
 
 const MAX_TITLE_LENGTH = 80;
+/** A location can be a postal address. */
+const MAX_INSTITUTION_LENGTH = 200;
 /** ₹99,99,99,99,999.99 */
 const MAX_AMOUNT_PAISE = 9_999_999_999_999;
 
@@ -21,6 +23,7 @@ export type FormErrorCode =
   | 'title_required'
   | 'title_too_long'
   | 'institution_required'
+  | 'institution_too_long'
   | 'amount_invalid'
   | 'amount_too_large'
   | 'date_invalid'
@@ -41,6 +44,14 @@ function validateTitle(title: string): FormErrorCode | null {
     return 'title_required';
   }
   return length > MAX_TITLE_LENGTH ? 'title_too_long' : null;
+}
+
+function validateInstitution(institution: string): FormErrorCode | null {
+  const length = countCharacters(collapseWhitespace(institution));
+  if (length === 0) {
+    return 'institution_required';
+  }
+  return length > MAX_INSTITUTION_LENGTH ? 'institution_too_long' : null;
 }
 
 function validateAmount(text: string): FormErrorCode | null {
@@ -115,7 +126,7 @@ function checkForm(values: ItemFormValues, today: CalendarDate): FormCheck[] {
   ];
   return [
     { path: ['title'], errorCode: validateTitle(values.title) },
-    { path: ['institution'], errorCode: values.institution.trim() ? null : 'institution_required' },
+    { path: ['institution'], errorCode: validateInstitution(values.institution) },
     ...fields.map(field => ({
       path: ['texts', field.key],
       errorCode: validateField(field, values.texts[field.key] ?? '', today),

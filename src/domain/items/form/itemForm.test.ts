@@ -38,6 +38,15 @@ describe('validation', () => {
   });
 
   it.each([
+    [200, []],
+    [201, ['institution_too_long']],
+  ])('for an institution of %d characters reports %j', (length, expectedCodes) => {
+    const content = createTestItemContent({ payload: { institution: 'क'.repeat(length) } });
+
+    expect(listErrorCodes(createValues(content))).toEqual(expectedCodes);
+  });
+
+  it.each([
     [80, []],
     [81, ['title_too_long']],
   ])('for a title of %d characters reports %j', (length, expectedCodes) => {
