@@ -24,6 +24,17 @@ test('a reload returns to the same screen after unlock', async ({ server, openUn
   await expect(page.getByRole('heading', { name: 'About Sandook' })).toBeVisible();
 });
 
+test('Back after a reload leads to the URL of the tab', async ({ server, openUnlockedPage }) => {
+  const page = await openUnlockedPage(await createTestAccount(server));
+  await openSetting(page, 'About Sandook');
+  await page.reload();
+  await unlockApp(page);
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page).toHaveURL('/settings');
+});
+
 test('a lock hides both panes and unlock restores them', async ({ server, openUnlockedPage }) => {
   const page = await openUnlockedPage(await createTestAccount(server), DESKTOP);
   const detailHeading = page.getByRole('heading', { name: 'About Sandook' });

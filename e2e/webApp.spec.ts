@@ -1,6 +1,7 @@
 import type { BrowserContext, Locator, Page } from '@playwright/test';
 
 import { getTestEnvironment } from '../dev/nodeEnvironment';
+import { createTestPdf } from '../testing/documentFactory';
 import { setUpOwner } from '../testing/server/syncScenarios';
 import { createTestAccount } from '../testing/server/testDevice';
 import { typePin } from './screens/support/screenActions';
@@ -8,7 +9,6 @@ import { unlockApp } from './support/appActions';
 import { addFiles, createTestFile, openViewer, readFixture } from './support/documentActions';
 import { expect, openAppWithStorage, test } from './support/fixtures';
 import { getButton, getItemRow, getTextbox } from './support/itemActions';
-import { createTestPdf } from '../testing/documentFactory';
 
 const MAX_TAB_PRESS_COUNT = 40;
 
@@ -20,7 +20,7 @@ async function moveFocusTo(page: Page, control: Locator): Promise<void> {
     }
     await page.keyboard.press('Tab');
   }
-  throw new Error(`${control} has no focus after ${MAX_TAB_PRESS_COUNT} presses of Tab`);
+  throw new Error(`${control.toString()} has no focus after ${MAX_TAB_PRESS_COUNT} presses of Tab`);
 }
 
 async function activateWithKeyboard(page: Page, control: Locator): Promise<void> {
@@ -104,4 +104,12 @@ test('the focus returns to the row whose screen closed', async ({ server, openUn
   await activateWithKeyboard(page, getButton(page, 'Back'));
 
   await expect(getItemRow(page, 'SBI Savings')).toBeFocused();
+});
+
+test('a control with the keyboard focus shows a ring', async ({ openNewPage }) => {
+  const page = await openNewPage();
+
+  await moveFocusTo(page, getButton(page, 'Next'));
+
+  await expect(getButton(page, 'Next')).toHaveCSS('outline-style', 'solid');
 });

@@ -34,7 +34,7 @@ body {
 
 /* Two tones, drawn inside the element, so that the ring shows on any background and in any card. */
 :focus-visible {
-  outline: 2px solid light-dark(#10201e, #f5b942);
+  outline: 2px solid #10201e;
   outline-offset: -2px;
   box-shadow: inset 0 0 0 4px #ffffff !important;
 }

@@ -2,12 +2,16 @@ import './global.css';
 
 import { useEffect, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
+import * as z from 'zod';
 
 import { App } from '../src/App';
 import type { AppDependencies } from '../src/appDependencies';
 import { createAppServices } from '../src/services/createAppServices';
 import { useLanguage } from '../src/store/preferencesStore';
 import { useAppTheme } from '../src/theme';
+
+// zod otherwise tries `new Function`, which the content security policy reports as a violation.
+z.config({ jitless: true });
 
 /** Tells the browser the language, for screen readers, and the scheme, for its own controls. */
 function DocumentAttributes() {
