@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import { createDraftStorage, type DraftStorage } from '../services/drafts/draftStorage';
 import { useVaultSession } from './appContext';
 
+export { getItemDraftName } from '../services/drafts/itemDrafts';
 export type { DraftStorage };
 
 /** `storedDraft` is undefined until it has been read, and null if there is none. */

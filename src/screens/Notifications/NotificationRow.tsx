@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type IconName, IconTile, Text, Touchable } from '../../components';
 import type { NotificationRecord, NotificationType } from '../../domain/accountRecords';
+import { useNotificationStore } from '../../store/notificationStore';
 import { useOwnVaultId, usePersonName } from '../../store/vaultStore';
 import { type AppTheme, radii, spacing, type Tone, useThemedStyles } from '../../theme';
 import { useItemTitle } from '../Sharing/hooks/useItemTitle';
@@ -32,9 +33,13 @@ function useNotificationText(notification: NotificationRecord): string {
   const { type, vault_id, ref_id, actor_id, actor_name } = notification;
   const name = usePersonName()(actor_id) ?? actor_name;
   const title = useItemTitle(vault_id, ref_id);
+  const deletedTitle = useNotificationStore(state => state.deletedItemTitles[ref_id]);
   const isOwnVault = vault_id === useOwnVaultId();
   if (type === 'item_edited' && title !== undefined) {
     return t('notifications.itemEdited', { name, title });
+  }
+  if (type === 'item_deleted' && deletedTitle !== undefined) {
+    return t('notifications.itemDeleted', { name, title: deletedTitle });
   }
   if (type === 'access_opened' && isOwnVault) {
     return t('notifications.ownVaultOpened', { name });

@@ -6,7 +6,7 @@ import { itemDraftSchema } from '../../domain/items/form/itemDraft';
 import { ITEM_CATEGORIES, ITEM_KINDS } from '../../domain/records';
 import { useIsVaultLoading } from '../../hooks/useIsVaultLoading';
 import type { RootScreenProps } from '../../navigation/types';
-import { useStoredDraft } from '../../store/draftStore';
+import { getItemDraftName, useStoredDraft } from '../../store/draftStore';
 import { useLanguage } from '../../store/preferencesStore';
 import { usePlanUsage } from '../../store/syncStore';
 import { useOwnVaultId, useVaultItem, useVaultRole } from '../../store/vaultStore';
@@ -14,8 +14,8 @@ import { ItemPlaceholderScreen } from './components/ItemPlaceholderScreen';
 import { createEditDraft, createNewItemDraft, type NewItemParams } from './editor/initialDraft';
 import { ItemForm } from './editor/ItemForm';
 
-function useItemDraft(draftId: string) {
-  return useStoredDraft(`item_draft/${draftId}`, itemDraftSchema);
+function useItemDraft(vaultId: string, draftId: string) {
+  return useStoredDraft(getItemDraftName(vaultId, draftId), itemDraftSchema);
 }
 
 function NewItemEditor({ draftId, params }: { draftId: string; params: NewItemParams }) {
@@ -24,7 +24,7 @@ function NewItemEditor({ draftId, params }: { draftId: string; params: NewItemPa
   const language = useLanguage();
   const vaultId = useOwnVaultId();
   const { canAddAsset } = usePlanUsage();
-  const { draftStorage, storedDraft } = useItemDraft(draftId);
+  const { draftStorage, storedDraft } = useItemDraft(vaultId, draftId);
   const { category, template, holderItemId = '' } = params;
   const holders = useVaultItem(vaultId, holderItemId)?.payload.holders;
   // Decided once: saving the last asset that fits must not lead to Plan.
@@ -54,7 +54,7 @@ function ExistingItemEditor({ vaultId, itemId }: { vaultId: string; itemId: stri
   const language = useLanguage();
   const role = useVaultRole(vaultId);
   const isLoading = useIsVaultLoading(vaultId);
-  const { draftStorage, storedDraft } = useItemDraft(itemId);
+  const { draftStorage, storedDraft } = useItemDraft(vaultId, itemId);
   const currentItem = useVaultItem(vaultId, itemId);
   // An owner's edit outlives a deletion on another device. A trusted person's ends with access.
   const [firstItem] = useState(currentItem);

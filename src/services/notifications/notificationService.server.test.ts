@@ -1,7 +1,8 @@
 import { TEST_PIN } from '../../../dev/testLogins';
+import { createTestItemContent } from '../../../testing/itemFactory';
 import { createTestAccount, type SignedInDevice } from '../../../testing/server/testDevice';
 import { setUpTestServer } from '../../../testing/server/testServer';
-import { inviteGrantee } from '../../../testing/server/vaultScenarios';
+import { addItems, createActiveShare, inviteGrantee } from '../../../testing/server/vaultScenarios';
 import { waitUntil } from '../../../testing/waitUntil';
 
 const server = setUpTestServer();
@@ -54,4 +55,41 @@ it('sends an offline read mark after reconnecting', async () => {
   device.platform.connectivity.setOnline(true);
 
   expect(await waitUntil(() => isReadOnServer(notification.id))).toBe(true);
+});
+
+describe('the title of a deleted shared item', () => {
+  const getTitles = (device: SignedInDevice) =>
+    device.session.notifications.state.getState().deletedItemTitles;
+
+  async function deleteSharedItem() {
+    const [owner, device] = await Promise.all([
+      createTestAccount(server),
+      createTestAccount(server, { deliversSyncSignals: true }),
+    ]);
+    const [itemId] = await addItems(owner, [createTestItemContent({ payload: { title: 'Gold' } })]);
+    const shareId = await createActiveShare(owner, device, { scope: 'full_vault' });
+    await owner.session.vault.deleteItem(itemId);
+    await owner.session.sync.syncNow();
+    await waitUntil(() => getTitles(device)[itemId]);
+    await device.session.sync.syncNow();
+    return { owner, device, itemId, shareId };
+  }
+
+  it('stays with its notification across a restart', async () => {
+    const { device, itemId } = await deleteSharedItem();
+
+    device.restartApp();
+    await device.account.unlockWithPin(TEST_PIN);
+
+    expect(getTitles(device)).toEqual({ [itemId]: 'Gold' });
+  });
+
+  it('is removed when the share ends', async () => {
+    const { owner, device, shareId } = await deleteSharedItem();
+    await owner.session.sharing.revokeShare(shareId);
+
+    await device.session.sync.syncNow();
+
+    expect(getTitles(device)).toEqual({});
+  });
 });

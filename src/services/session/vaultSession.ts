@@ -52,7 +52,7 @@ async function startServices(context: SessionContext): Promise<Omit<VaultSession
     createVaultService(context, { sync, replica }),
     createSharingService(context, { sync, replica, privateState }),
     createDocumentService(context, { replica, requestSync }),
-    createNotificationService(context, sync),
+    createNotificationService(context, { sync, replica }),
   ]);
   const services = { sync, replica, privateState, vault, sharing, documents, notifications };
   sync.startSyncing(() => runSyncPass(context, services));

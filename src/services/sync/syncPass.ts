@@ -1,6 +1,7 @@
 import type { AccountSnapshot } from '../../domain/accountRecords';
 import { type ErrorCode, getErrorCode } from '../../domain/errors';
 import type { DocumentService, DocumentSyncSteps } from '../documents/documentTypes';
+import { removeRevokedItemDrafts } from '../drafts/itemDrafts';
 import { assertSessionOpen, type SessionContext } from '../session/sessionContext';
 import type { ItemSyncSteps } from '../vault/vaultTypes';
 import type { PrivateStateSyncSteps } from './privateStateService';
@@ -12,7 +13,7 @@ import type { SyncControl } from './syncService';
 export interface SyncSteps {
   sync: Pick<SyncControl, 'refreshAccount'>;
   privateState: PrivateStateSyncSteps;
-  replica: ReplicaSyncSteps & Pick<ReplicaService, 'pullOwnVault'>;
+  replica: ReplicaSyncSteps & Pick<ReplicaService, 'pullOwnVault' | 'state'>;
   vault: ItemSyncSteps;
   sharing: ShareSyncSteps;
   documents: DocumentSyncSteps & Pick<DocumentService, 'state'>;
@@ -125,6 +126,7 @@ export async function runSyncPass(context: SessionContext, steps: SyncSteps): Pr
       );
     }
   });
+  await runStep(() => removeRevokedItemDrafts(context, replica));
   if (isOwnVaultPulled) {
     await syncOwnVault(context, steps, account, runStep);
   }
