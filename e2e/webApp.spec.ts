@@ -20,7 +20,7 @@ async function moveFocusTo(page: Page, control: Locator): Promise<void> {
     }
     await page.keyboard.press('Tab');
   }
-  throw new Error(`${control.toString()} has no focus after ${MAX_TAB_PRESS_COUNT} presses of Tab`);
+  throw new Error(`The control has no focus after ${MAX_TAB_PRESS_COUNT} presses of Tab`);
 }
 
 async function activateWithKeyboard(page: Page, control: Locator): Promise<void> {
