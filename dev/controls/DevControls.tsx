@@ -1,5 +1,6 @@
 import { type PropsWithChildren, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccountStore } from '../../src/store/accountStore';
 import { BillingControls } from '../billing/BillingControls';
@@ -17,12 +18,15 @@ export function DevControls({ environment, children }: DevControlsProps) {
   const [isOpen, setIsOpen] = useState(false);
   const mailedCode = useMailedCode(environment.inboxUrl);
   const isOnboarding = useAccountStore(state => state.phase.name === 'onboarding');
+  const insets = useSafeAreaInsets();
   const closePanel = () => setIsOpen(false);
 
   return (
     <>
       {isOnboarding && mailedCode?.isRecent && (
-        <Text style={styles.codeBanner}>Mailed code: {mailedCode.code}</Text>
+        <Text style={[styles.codeBanner, { marginTop: insets.top }]}>
+          Mailed code: {mailedCode.code}
+        </Text>
       )}
       <Pressable
         role="button"
@@ -67,8 +71,9 @@ const styles = StyleSheet.create({
   tabLabel: { color: DEV_COLORS.text, fontSize: 8, fontWeight: '700', textAlign: 'center' },
   codeBanner: {
     position: 'absolute',
-    right: 20,
-    top: '45%',
+    // In the header, where it covers no field and no word of the recovery phrase.
+    right: 16,
+    top: 16,
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: 10,
