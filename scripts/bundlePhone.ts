@@ -1,6 +1,7 @@
 /** Builds the release bundle of both platforms and compiles each to Hermes bytecode, as a check. */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { assertReleaseInputs } from './releaseInputs';
@@ -22,6 +23,8 @@ function buildBundle(platform: string, bundlePath: string) {
       `--platform=${platform}`,
       '--entry-file=index.js',
       '--dev=false',
+      // Metro's default is a single worker on 2 cores.
+      `--max-workers=${availableParallelism()}`,
       // Gradle and Xcode also leave minification to Hermes.
       '--minify=false',
       `--bundle-output=${bundlePath}`,
