@@ -35,15 +35,18 @@ interface ToastOptions {
   action?: LabeledAction;
 }
 
+let toastCount = 0;
+
 export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
   if (tone === 'error') {
     reportVisibleError();
   }
   AccessibilityInfo.announceForAccessibility(message);
+  // A new key restarts the timer, also when the message is the same.
+  const key = ++toastCount;
   showMessage({
     message,
-    duration: action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    renderCustomContent: () => <Toast message={message} tone={tone} action={action} />,
+    renderCustomContent: () => <Toast key={key} message={message} tone={tone} action={action} />,
   });
 }
 
@@ -60,6 +63,13 @@ function Toast({ message, tone = 'success', action }: ToastOptions & { message: 
       haptics.playFeedback(tone);
     }
   }, [haptics, message, tone]);
+
+  // The library's own timer can start after its host has unmounted, and is then never cleared.
+  const durationMs = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  useEffect(() => {
+    const timer = setTimeout(hideMessage, durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
 
   function runAction() {
     hideMessage();
@@ -102,6 +112,7 @@ export function ToastHost() {
   return (
     <FlashMessage
       position="bottom"
+      autoHide={false}
       animated={animation.scale > 0}
       MessageComponent={ToastContainer}
     />
