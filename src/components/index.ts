@@ -3,6 +3,7 @@ export { Avatar } from './basic/Avatar';
 export { Badge } from './basic/Badge';
 export { Icon, type IconName } from './basic/Icon';
 export { IconTile } from './basic/IconTile';
+export { InlineIcon } from './basic/InlineIcon';
 export { Tag, TagRow } from './basic/Tag';
 export { Text } from './basic/Text';
 export { Touchable } from './basic/Touchable';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, Text, Touchable } from '../components';
 import { useBadgeLabel } from '../components/basic/useBadgeLabel';
 import { MAX_BAR_FONT_SCALE, radii, useThemedStyles, type AppTheme } from '../theme';
-import { TAB_APPEARANCES, type TabName } from './tabs';
+import { TAB_ICONS, type TabName } from './tabs';
 
 interface TabButtonProps {
   name: TabName;
@@ -29,12 +29,13 @@ export function TabButton({ name, badgeCount, isSelected, onPress }: TabButtonPr
       style={styles.tab}
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-        <Icon name={TAB_APPEARANCES[name].icon} color={color} size={24} />
+        <Icon name={TAB_ICONS[name]} color={color} size={24} />
         <Badge count={badgeCount} style={styles.badge} />
       </View>
       <Text
         variant="tag"
         color={color}
+        align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -51,7 +52,6 @@ const createStyles = ({ colors }: AppTheme) =>
     tab: {
       flexGrow: 1,
       flexShrink: 1,
-      flexBasis: 62,
       minHeight: 62,
       alignItems: 'center',
       justifyContent: 'center',
@@ -61,5 +61,6 @@ const createStyles = ({ colors }: AppTheme) =>
     indicator: { paddingHorizontal: 14, paddingVertical: 3, borderRadius: radii.pill },
     selectedIndicator: { backgroundColor: colors.primaryContainer },
     badge: { position: 'absolute', top: -5, right: -2 },
-    label: { fontSize: 11.5, letterSpacing: -0.1 },
+    // The minimum keeps the tabs equal, until an enlarged label takes width from its neighbour.
+    label: { minWidth: 62, fontSize: 11.5, letterSpacing: -0.1 },
   });

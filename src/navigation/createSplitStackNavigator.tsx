@@ -17,27 +17,16 @@ import {
   type NativeStackTypeBag,
 } from '@react-navigation/native-stack';
 import { useEffect, useRef, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../components';
 import { DetailPaneContext } from '../components/layout/ScreenFrame';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useThemedStyles, type AppTheme } from '../theme';
+import { EmptyDetailPane } from './EmptyDetailPane';
 import { Scene } from './Scene';
 import { DetailParamsContext } from './selectedDetail';
 import { createSplitStackRouter } from './splitStackRouter';
-import { parseTabName, TAB_APPEARANCES, type TabName } from './tabs';
-
-function EmptyDetailPane({ tabName }: { tabName: TabName }) {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      illustration={TAB_APPEARANCES[tabName].illustration}
-      title={t(`navigation.detailPane.${tabName}`)}
-    />
-  );
-}
+import { parseTabName } from './tabs';
 
 type StackViewProps = ComponentProps<typeof NativeStackView>;
 

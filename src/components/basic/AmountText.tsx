@@ -17,9 +17,10 @@ export function AmountText({ text, style, ...textProps }: AmountTextProps) {
   const [width, setWidth] = useState(0);
   const fittingSize = width > 0 ? width / (text.length * CHARACTER_WIDTH_EM * fontScale) : Infinity;
   const fontSize = Math.min(typography.amount.fontSize, fittingSize);
+  const lineHeight = typography.amount.lineHeight * (fontSize / typography.amount.fontSize);
   return (
     <View style={styles.container} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <Text {...textProps} variant="amount" style={[style, { fontSize }]}>
+      <Text {...textProps} variant="amount" style={[style, { fontSize, lineHeight }]}>
         {text}
       </Text>
     </View>

@@ -15,7 +15,7 @@ function getInitials(name: string): string {
   return (first + rest.slice(-1).join('')).toUpperCase();
 }
 
-export function Avatar({ name, size = 42 }: AvatarProps) {
+export function Avatar({ name, size = 44 }: AvatarProps) {
   const backgroundColor = useAppTheme().tones[name === null ? 'neutral' : 'primary'].background;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>

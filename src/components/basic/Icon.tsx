@@ -7,7 +7,7 @@ import { useAppTheme, type ColorName, type Tone } from '../../theme';
 
 export type IconName = MaterialDesignIconsIconName;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

@@ -2,7 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, useAppTheme, type Tone } from '../../theme';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 
 interface TagProps {
@@ -15,7 +16,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps) {
   const { tones } = useAppTheme();
   return (
     <View style={[styles.tag, { backgroundColor: tones[tone].background }]}>
-      {icon && <Icon name={icon} tone={tone} size={13} />}
+      {icon && <InlineIcon name={icon} tone={tone} size={13} textVariant="tag" />}
       <Text variant="tag" tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -30,7 +31,7 @@ export function TagRow({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   tag: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.xs,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,

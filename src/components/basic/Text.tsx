@@ -3,7 +3,12 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { typography, useAppTheme, type ColorName, type TextVariant, type Tone } from '../../theme';
 
 /** The largest type grows less than body text, so that its words still fit on a line. */
-const MAX_DISPLAY_FONT_SCALE = 1.5;
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.5,
+  title: 1.6,
+  header: 1.75,
+  button: 1.75,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,12 +34,13 @@ export function Text({
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       lineBreakStrategyIOS="push-out"
       {...textProps}
       style={[
         typography[variant],
         { color: tone ? tones[tone].foreground : colors[color], textAlign: align },
+        align === 'center' && styles.centered,
         isTabular && styles.tabular,
         style,
       ]}
@@ -43,5 +49,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // In a browser, a long word would otherwise widen centred text beyond its parent.
+  centered: { maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   DISABLED_OPACITY,
   MIN_TOUCH_SIZE,
@@ -50,6 +51,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -67,7 +69,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} color={foreground} size={20} />}
+      {!isBusy && !isLargeText && icon && <Icon name={icon} color={foreground} size={20} />}
       <Text variant={isCompact ? 'label' : 'button'} color={foreground} style={styles.label}>
         {label}
       </Text>
@@ -102,7 +104,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: 52,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
@@ -110,7 +112,7 @@ const styles = StyleSheet.create({
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1, textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-  narrowCell: { minWidth: 0 },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  narrowCell: { minWidth: '30%' },
   wideCell: { flexGrow: 12 },
 });

@@ -3,7 +3,8 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { MIN_TOUCH_SIZE, radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
-import { Icon, type IconName } from '../basic/Icon';
+import type { IconName } from '../basic/Icon';
+import { InlineIcon } from '../basic/InlineIcon';
 import { Text } from '../basic/Text';
 import { Touchable } from '../basic/Touchable';
 
@@ -24,7 +25,7 @@ export function Chip({ label, count, icon, isSelected, onPress }: ChipProps) {
   return (
     <Touchable {...{ [SELECTED_PROP_NAME]: isSelected }} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <InlineIcon name={icon} size={16} color={color} textVariant="captionStrong" />}
         <Text variant="captionStrong" color={color} style={styles.label}>
           {count === undefined ? label : `${label} ${count}`}
         </Text>
@@ -84,6 +85,7 @@ const createStyles = ({ colors }: AppTheme) =>
       minHeight: MIN_TOUCH_SIZE,
       maxWidth: '100%',
       justifyContent: 'center',
+      paddingVertical: spacing.xs,
       borderRadius: radii.pill,
     },
     chip: {
@@ -92,8 +94,9 @@ const createStyles = ({ colors }: AppTheme) =>
       gap: 6,
       minHeight: 36,
       paddingHorizontal: 14,
+      paddingVertical: spacing.xs,
       borderWidth: 1,
-      borderRadius: radii.pill,
+      borderRadius: radii.sheet,
       borderColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },

@@ -2,10 +2,13 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { Text } from '../basic/Text';
 import { Button, type LabeledAction } from '../buttons/Button';
 import { Illustration, type IllustrationName } from '../illustrations/Illustration';
+
+const LARGE_TEXT_ILLUSTRATION_SIZE = 96;
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: IllustrationName;
@@ -15,9 +18,13 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.container}>
-      <Illustration name={illustration} />
+    <View style={[styles.container, !isLargeText && styles.inset]}>
+      <Illustration
+        name={illustration}
+        size={isLargeText ? LARGE_TEXT_ILLUSTRATION_SIZE : undefined}
+      />
       <Text variant="header" align="center" isHeading>
         {title}
       </Text>
@@ -49,12 +56,12 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 360,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingVertical: spacing.lg,
   },
+  inset: { maxWidth: 360, paddingHorizontal: spacing.lg },
   action: { minWidth: 200, marginTop: spacing.md },
 });

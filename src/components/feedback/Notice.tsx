@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useVisibleErrorReport } from '../../hooks/visibleErrors';
 import { MIN_TOUCH_SIZE, radii, spacing, useAppTheme } from '../../theme';
 import { Icon, type IconName } from '../basic/Icon';
+import { InlineIcon } from '../basic/InlineIcon';
 import { Text } from '../basic/Text';
 import { Touchable } from '../basic/Touchable';
 import type { LabeledAction } from '../buttons/Button';
@@ -36,7 +37,9 @@ export function Notice({ message, title, tone = 'info', icon, onPress, action }:
   const noticeStyle = [styles.notice, { backgroundColor: tones[tone].background }];
   const content = (
     <>
-      <Icon name={icon ?? STATUS_ICONS[tone]} tone={tone} size={20} />
+      <View style={styles.icon}>
+        <InlineIcon name={icon ?? STATUS_ICONS[tone]} tone={tone} size={20} />
+      </View>
       <View style={styles.columns}>
         <View style={styles.text}>
           {title ? (
@@ -94,18 +97,19 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
+  icon: { alignSelf: 'flex-start' },
   columns: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.md,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    marginVertical: -spacing.sm,
+    marginVertical: -spacing.md,
     justifyContent: 'center',
   },
   actionLabel: { fontWeight: '700', textDecorationLine: 'underline' },

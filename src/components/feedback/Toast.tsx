@@ -15,6 +15,7 @@ import {
   MIN_TOUCH_SIZE,
   radii,
   spacing,
+  USE_NATIVE_DRIVER,
   useAppTheme,
   useThemedStyles,
   type AppTheme,
@@ -113,7 +114,8 @@ export function ToastHost() {
     <FlashMessage
       position="bottom"
       autoHide={false}
-      animated={animation.scale > 0}
+      // The library's transition always requests the native driver.
+      animated={USE_NATIVE_DRIVER && animation.scale > 0}
       MessageComponent={ToastContainer}
     />
   );

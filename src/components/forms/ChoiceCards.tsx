@@ -63,7 +63,7 @@ export function ChoiceCards<Value extends string | number>({
 
 const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
-    group: { gap: spacing.sm },
+    group: { gap: spacing.md },
     card: {
       borderWidth: 1,
       borderRadius: radii.card,

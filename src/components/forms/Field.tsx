@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useVisibleErrorReport } from '../../hooks/visibleErrors';
 import { radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
-import { Icon, type IconName } from '../basic/Icon';
+import type { IconName } from '../basic/Icon';
+import { InlineIcon } from '../basic/InlineIcon';
 import { Text } from '../basic/Text';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 
@@ -25,7 +26,7 @@ export function FieldError({ message, id }: { message?: string | null; id?: stri
   }
   return (
     <View role="alert" id={id} style={styles.error}>
-      <Icon name="alert-circle" color="error" size={16} />
+      <InlineIcon name="alert-circle" color="error" size={16} textVariant="captionStrong" />
       <Text variant="captionStrong" color="error" style={styles.errorText}>
         {message}
       </Text>
@@ -61,7 +62,7 @@ export function Field({
       >
         {icon && (
           <View style={styles.icon}>
-            <Icon name={icon} size={20} color={isFocused ? 'primary' : 'onSurfaceVariant'} />
+            <InlineIcon name={icon} size={20} color={isFocused ? 'primary' : 'onSurfaceVariant'} />
           </View>
         )}
         {children}
@@ -93,6 +94,6 @@ const createStyles = ({ colors }: AppTheme) =>
     focusedInvalidBox: { boxShadow: `0 0 0 2px ${colors.error}` },
     icon: { marginLeft: 14, marginRight: -spacing.xs },
     hint: { paddingHorizontal: spacing.xs },
-    error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    error: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
     errorText: { flex: 1 },
   });

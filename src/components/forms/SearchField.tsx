@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { IconButton } from '../buttons/IconButton';
 import { TextField } from './TextField';
 
@@ -13,11 +14,13 @@ interface SearchFieldProps {
 
 export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <TextField
       {...props}
       role="searchbox"
       label={props.placeholder}
+      placeholder={isLargeText ? t('common.search') : props.placeholder}
       isLabelHidden
       icon="magnify"
       autoCapitalize="none"

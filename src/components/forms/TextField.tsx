@@ -1,9 +1,11 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { spacing, typography, useAppTheme } from '../../theme';
 import { Text } from '../basic/Text';
 import { Field, type FieldProps } from './Field';
+
+const MULTILINE_MIN_HEIGHT = 104;
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** A unit after the text, such as "%". */
@@ -26,6 +28,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { colors, dark } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const messageId = useId();
   const message = error || hint || undefined;
@@ -52,7 +55,10 @@ export function TextField({
         }}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [
+            styles.multiline,
+            { minHeight: MULTILINE_MIN_HEIGHT * fontScale },
+          ],
           suffix !== undefined && styles.beforeSuffix,
           { color: colors.onSurface },
           style,
@@ -77,7 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   beforeSuffix: { paddingRight: spacing.xs },
   suffix: { paddingRight: spacing.md },
 });

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE, radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { radii, spacing, useThemedStyles, type AppTheme } from '../../theme';
 import { Text } from '../basic/Text';
 import { GradientBackground } from './GradientBackground';
 
@@ -11,19 +12,19 @@ interface HeroCardProps extends PropsWithChildren {
 
 export function HeroCard({ children, statistics = [] }: HeroCardProps) {
   const styles = useThemedStyles(createStyles);
-  const isInRow = useWindowDimensions().fontScale <= MAX_BAR_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.card}>
       <GradientBackground variant="hero" />
       <View style={styles.disc} />
       {children}
       {statistics.length > 0 && (
-        <View style={[styles.statistics, isInRow && styles.row]}>
+        <View style={[styles.statistics, !isLargeText && styles.row]}>
           {statistics.map(({ label, value }, index) => (
             <View
               key={label}
               accessible
-              style={[styles.statistic, isInRow && index > 0 && styles.divided]}
+              style={isLargeText ? styles.line : [styles.column, index > 0 && styles.divided]}
             >
               <Text variant="caption" color="onBrandMuted">
                 {label}
@@ -60,6 +61,16 @@ const createStyles = ({ colors }: AppTheme) =>
     },
     statistics: { gap: spacing.xs, marginTop: spacing.sm },
     row: { flexDirection: 'row' },
-    statistic: { flexGrow: 1, flexShrink: 1 },
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+      paddingTop: spacing.xs,
+      borderTopWidth: 1,
+      borderColor: colors.brandDivider,
+    },
+    column: { flexGrow: 1, flexShrink: 1 },
     divided: { paddingLeft: 10, borderLeftWidth: 1, borderColor: colors.brandDivider },
   });

@@ -1,12 +1,11 @@
 import { createContext, useContext, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useDependencies } from '../../store/appContext';
 import { MAX_CONTENT_WIDTH, spacing, useThemedStyles, type AppTheme } from '../../theme';
-import { Notice } from '../feedback/Notice';
+import { OfflineBanner } from '../feedback/OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** True inside the detail pane of the wide layout. */
@@ -42,7 +41,6 @@ export function ScreenFrame({
   children,
   ...headerProps
 }: PropsWithChildren<ScreenFrameProps>) {
-  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
@@ -56,9 +54,7 @@ export function ScreenFrame({
     >
       <View style={styles.header}>
         <ScreenHeader {...headerProps} />
-        {isOffline && !isDetailPane && (
-          <Notice tone="neutral" icon="cloud-off-outline" message={t('common.offline')} />
-        )}
+        {isOffline && !isDetailPane && <OfflineBanner />}
         {header}
       </View>
       {children}
@@ -88,7 +84,7 @@ const createStyles = ({ colors }: AppTheme) =>
     screen: { flex: 1, backgroundColor: colors.background },
     header: {
       ...contentColumnStyle,
-      gap: spacing.sm,
+      gap: spacing.md,
       paddingTop: spacing.md,
       paddingBottom: spacing.sm,
     },

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { Text } from '../basic/Text';
+
+/** `trailing` wraps below the text when it would leave the text less width than this. */
+const MIN_TEXT_WIDTH = 140;
 
 interface DetailRowProps {
   label: string;
@@ -11,9 +14,10 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, trailing }: DetailRowProps) {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis }]}>
         <Text variant="caption" color="onSurfaceVariant">
           {label}
         </Text>
@@ -39,7 +43,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  text: { flexGrow: 1, flexShrink: 1 },
   value: { fontWeight: '600' },
   trailing: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
-import { spacing, useAppTheme } from '../../theme';
+import { spacing, useThemedStyles, type AppTheme } from '../../theme';
 import { Icon } from '../basic/Icon';
 import { Text } from '../basic/Text';
 import { Touchable } from '../basic/Touchable';
@@ -31,7 +31,7 @@ export function ListRow({
   accessibilityLabel,
   ...contentProps
 }: ListRowProps) {
-  const { colors } = useAppTheme();
+  const styles = useThemedStyles(createStyles);
   const maxInlineLength = MAX_INLINE_VALUE_LENGTH[useIsNarrowLayout() ? 'narrow' : 'regular'];
   const isStacked = (value?.length ?? 0) > maxInlineLength;
   const aside = Boolean(value || trailing) && (
@@ -61,19 +61,21 @@ export function ListRow({
       aria-label={accessibilityLabel}
       disabled={contentProps.isDisabled}
       onPress={onPress}
-      style={isSelected && { backgroundColor: colors.primaryContainer }}
+      style={isSelected && styles.selected}
     >
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  aside: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
-  stackedAside: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-});
+const createStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    selected: { backgroundColor: colors.selection, boxShadow: `inset 4px 0 0 ${colors.primary}` },
+    aside: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+    stackedAside: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+    },
+  });

@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { DISABLED_OPACITY, spacing, type Tone } from '../../theme';
 import type { IconName } from '../basic/Icon';
 import { IconTile } from '../basic/IconTile';
 import { TagRow } from '../basic/Tag';
 import { Text } from '../basic/Text';
 
+/** `aside` wraps below the text when it would leave the text less width than this. */
+const MIN_TEXT_WIDTH = 104;
+const MAX_TITLE_LINE_COUNT = 3;
+
 export interface RowContentProps {
   title: string;
   subtitle?: string | null;
-  /** Replaces the icon tile, for example with an avatar or a thumbnail. */
+  /** Replaces the icon tile, for example with an avatar. Large text hides both. */
   leading?: ReactNode;
   icon?: IconName;
   tone?: Tone;
@@ -41,26 +46,31 @@ export function RowContent({
   isStacked = false,
   accessory,
 }: RowContentProps & RowSlots) {
+  const isLargeText = useIsLargeText();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const tile = leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />);
   return (
     <View style={[styles.row, isDisabled && styles.disabled]}>
-      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />)}
-      <View style={isStacked ? styles.stack : styles.columns}>
-        <View style={!isStacked && styles.text}>
-          <Text variant="rowTitle" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={3}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" color="onSurfaceVariant">
-              {subtitle}
+      {!isLargeText && tile}
+      <View style={styles.body}>
+        <View style={isStacked ? styles.stack : styles.columns}>
+          <View style={!isStacked && [styles.text, { flexBasis }]}>
+            <Text
+              variant="rowTitle"
+              color={isDestructive ? 'error' : 'onSurface'}
+              numberOfLines={isLargeText ? undefined : MAX_TITLE_LINE_COUNT}
+            >
+              {title}
             </Text>
-          ) : null}
-          {tags ? (
-            <View style={styles.tags}>
-              <TagRow>{tags}</TagRow>
-            </View>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" color="onSurfaceVariant">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {aside}
         </View>
-        {aside}
+        {tags ? <TagRow>{tags}</TagRow> : null}
       </View>
       {accessory}
     </View>
@@ -77,15 +87,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   disabled: { opacity: DISABLED_OPACITY },
+  body: { flex: 1, gap: spacing.xs },
   columns: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  stack: { flex: 1, gap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
-  tags: { marginTop: spacing.xs },
+  stack: { gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,7 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
-import { Icon, type IconName } from '../basic/Icon';
+import type { IconName } from '../basic/Icon';
+import { InlineIcon } from '../basic/InlineIcon';
 import { Text } from '../basic/Text';
 import { Button, type LabeledAction } from '../buttons/Button';
 
@@ -25,7 +26,7 @@ export function SectionHeader({
 }: SectionProps & { isInList?: boolean }) {
   return (
     <View style={[styles.header, isInList && styles.listHeader]}>
-      {icon && <Icon name={icon} tone={tone} size={16} />}
+      {icon && <InlineIcon name={icon} tone={tone} size={16} textVariant="captionStrong" />}
       <View style={styles.texts}>
         <Text variant="captionStrong" tone={tone} isHeading style={styles.title}>
           {title}

@@ -80,7 +80,7 @@ const createStyles = ({ colors }: AppTheme) =>
       paddingLeft: spacing.lg,
       paddingRight: spacing.sm,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.sm },
     subtitle: { marginTop: -spacing.sm },
     content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
     footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
