@@ -4,7 +4,10 @@ import type { Bytes, CryptoProvider } from '../platform/types';
 import type { SymmetricKey } from './keyTypes';
 
 export const KEY_LENGTH = 32;
-const NONCE_LENGTH = 12;
+export const NONCE_LENGTH = 12;
+const TAG_LENGTH = 16;
+/** What `encryptBytes` adds to the length of its plaintext. */
+export const ENVELOPE_OVERHEAD_BYTES = NONCE_LENGTH + TAG_LENGTH;
 const FORMAT_VERSION = 1;
 
 /** A purpose label, then the values that bind a ciphertext to its position. */
@@ -31,6 +34,18 @@ export async function importSymmetricKey<Role extends string>(
   return key as SymmetricKey<Role>;
 }
 
+/** Returns the ciphertext and its tag. `nonce` must never repeat under `key`. */
+export async function encryptWithNonce(
+  crypto: CryptoProvider,
+  key: SymmetricKey,
+  nonce: Bytes,
+  plaintext: Bytes,
+  associatedData: AssociatedData,
+): Promise<Bytes> {
+  const algorithm = createAlgorithm(crypto, nonce, associatedData);
+  return new Uint8Array(await crypto.subtle.encrypt(algorithm, key, plaintext));
+}
+
 export async function encryptDetached(
   crypto: CryptoProvider,
   key: SymmetricKey,
@@ -38,11 +53,8 @@ export async function encryptDetached(
   associatedData: AssociatedData,
 ): Promise<DetachedCiphertext> {
   const nonce = crypto.getRandomBytes(NONCE_LENGTH);
-  const algorithm = createAlgorithm(crypto, nonce, associatedData);
-  return {
-    nonce,
-    ciphertext: new Uint8Array(await crypto.subtle.encrypt(algorithm, key, plaintext)),
-  };
+  const ciphertext = await encryptWithNonce(crypto, key, nonce, plaintext, associatedData);
+  return { nonce, ciphertext };
 }
 
 export async function decryptDetached(

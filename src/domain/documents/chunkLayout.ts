@@ -1,8 +1,8 @@
 /** As base64, a chunk crosses a 200 kbit/s link within `REQUEST_TIMEOUT_MS`. */
 export const CHUNK_PLAINTEXT_BYTES = 256 * 1024;
 
-/** The 12-byte nonce and the 16-byte tag. */
-export const CHUNK_OVERHEAD_BYTES = 28;
+/** The AES-GCM tag. */
+export const CHUNK_OVERHEAD_BYTES = 16;
 
 /** `SubtleCrypto` works off the JavaScript thread, so a batch uses several cores and 1 MiB. */
 const CHUNKS_PER_BATCH = 4;

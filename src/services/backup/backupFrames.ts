@@ -1,6 +1,7 @@
+import { ENVELOPE_OVERHEAD_BYTES } from '../../crypto/aead';
 import type { BackupCipher, BackupKey } from '../../crypto/backupCipher';
 import { type BackupEntry, backupEntrySchema } from '../../domain/backup/backupEntries';
-import { CHUNK_OVERHEAD_BYTES, getChunkCount } from '../../domain/documents/chunkLayout';
+import { getChunkCount } from '../../domain/documents/chunkLayout';
 import { AppError } from '../../domain/errors';
 import type { TemporaryFile } from '../../platform/fileTypes';
 import type { Bytes, CryptoProvider } from '../../platform/types';
@@ -23,7 +24,7 @@ export const FIRST_FRAME_POSITION: FramePosition = { offset: HEADER_LENGTH, inde
 export function getPositionAfterContent(start: FramePosition, sizeBytes: number): FramePosition {
   const chunkCount = getChunkCount(sizeBytes);
   return {
-    offset: start.offset + sizeBytes + chunkCount * (LENGTH_PREFIX_BYTES + CHUNK_OVERHEAD_BYTES),
+    offset: start.offset + sizeBytes + chunkCount * (LENGTH_PREFIX_BYTES + ENVELOPE_OVERHEAD_BYTES),
     index: start.index + chunkCount,
   };
 }

@@ -1,4 +1,4 @@
-import { type ChunkCipher, createChunkCipher } from '../../crypto/chunkCipher';
+import { type ChunkDecryptor, createChunkDecryptor } from '../../crypto/chunkCipher';
 import { listChunkBatches } from '../../domain/documents/chunkLayout';
 import { AppError } from '../../domain/errors';
 import { downloadDocumentChunkOperation } from '../../domain/operations/documentOperations';
@@ -17,17 +17,17 @@ interface ReadOptions extends TransferOptions {
 async function readStoredChunk(
   context: DocumentContext,
   documentId: string,
-  cipher: ChunkCipher,
+  decryptor: ChunkDecryptor,
   chunkIndex: number,
 ): Promise<Bytes | null> {
   const ciphertext = await context.chunkFiles.readChunk(documentId, chunkIndex);
-  return ciphertext && cipher.decryptChunk(chunkIndex, ciphertext).catch(() => null);
+  return ciphertext && decryptor.decryptChunk(chunkIndex, ciphertext).catch(() => null);
 }
 
 async function downloadChunk(
   context: DocumentContext,
   document: VaultDocument,
-  cipher: ChunkCipher,
+  decryptor: ChunkDecryptor,
   chunkIndex: number,
   options: ReadOptions,
 ): Promise<Bytes> {
@@ -41,7 +41,7 @@ async function downloadChunk(
     chunk_index: chunkIndex,
   });
   const ciphertext = crypto.decodeBase64(reply.ciphertext);
-  const plaintext = await cipher.decryptChunk(chunkIndex, ciphertext);
+  const plaintext = await decryptor.decryptChunk(chunkIndex, ciphertext);
   assertSessionOpen(context.closeSignal);
   if (options.shouldKeepOffline) {
     await context.chunkFiles.writeChunk(document.id, chunkIndex, ciphertext);
@@ -56,11 +56,11 @@ export async function readChunks(
   onChunk: (plaintext: Bytes) => Promise<void>,
   options: ReadOptions,
 ): Promise<void> {
-  const cipher = await createChunkCipher(context.dependencies.crypto, document);
-  const chunkCount = document.payload.chunk_count;
+  const { content_key: contentKey, chunk_count: chunkCount } = document.payload;
+  const decryptor = await createChunkDecryptor(context.dependencies.crypto, document, contentKey);
   for (const batch of listChunkBatches(chunkCount)) {
     const storedChunks = await Promise.all(
-      batch.map(chunkIndex => readStoredChunk(context, document.id, cipher, chunkIndex)),
+      batch.map(chunkIndex => readStoredChunk(context, document.id, decryptor, chunkIndex)),
     );
     // Downloads run one at a time, so that each meets its timeout on a slow connection.
     for (const [batchIndex, chunkIndex] of batch.entries()) {
@@ -68,7 +68,7 @@ export async function readChunks(
       assertNotAborted(options.signal);
       await onChunk(
         storedChunks[batchIndex] ??
-          (await downloadChunk(context, document, cipher, chunkIndex, options)),
+          (await downloadChunk(context, document, decryptor, chunkIndex, options)),
       );
       options.onProgress?.((chunkIndex + 1) / chunkCount);
     }

@@ -1,4 +1,4 @@
-import { createChunkCipher, createContentKey } from '../../crypto/chunkCipher';
+import { createChunkEncryptor } from '../../crypto/chunkCipher';
 import { getChunkCount, getChunkRange, listChunkBatches } from '../../domain/documents/chunkLayout';
 import { assertDocumentSize } from '../../domain/documents/inspectFile';
 import { AppError } from '../../domain/errors';
@@ -34,6 +34,12 @@ export async function enqueueUpload(
   const { content } = document;
   assertDocumentSize(content.sizeBytes);
 
+  const chunkCount = getChunkCount(content.sizeBytes);
+  const encryptor = await createChunkEncryptor(crypto, {
+    id: document.id,
+    vault_id: context.userId,
+    payload: { chunk_count: chunkCount },
+  });
   const upload: QueuedUpload = {
     id: document.id,
     vault_id: context.userId,
@@ -46,20 +52,19 @@ export async function enqueueUpload(
       label: document.label,
       original_location: document.original_location,
       thumbnail: content.thumbnail,
-      content_key: createContentKey(crypto),
-      chunk_count: getChunkCount(content.sizeBytes),
+      content_key: encryptor.contentKey,
+      chunk_count: chunkCount,
     },
     created_at: clock.getTime(),
     error_code: null,
   };
 
-  const cipher = await createChunkCipher(crypto, upload);
-  for (const batch of listChunkBatches(upload.payload.chunk_count)) {
+  for (const batch of listChunkBatches(chunkCount)) {
     const plaintexts = await readBatch(content, batch);
     assertSessionOpen(context.closeSignal);
     await Promise.all(
       plaintexts.map(async ([chunkIndex, plaintext]) => {
-        const ciphertext = await cipher.encryptChunk(chunkIndex, plaintext);
+        const ciphertext = await encryptor.encryptChunk(chunkIndex, plaintext);
         await context.chunkFiles.writeChunk(upload.id, chunkIndex, ciphertext);
       }),
     );
