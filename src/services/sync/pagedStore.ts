@@ -33,13 +33,21 @@ function takePage<Entry>(entries: Entry[]): Entry[] {
   return entries.splice(0, overflowIndex === -1 ? entries.length : Math.max(overflowIndex, 1));
 }
 
+function indexEntriesById<Entry extends { id: string }>(pages: Entry[][]): Map<string, Entry> {
+  const entries = new Map<string, Entry>();
+  for (const page of pages) {
+    page.forEach(entry => entries.set(entry.id, entry));
+  }
+  return entries;
+}
+
 /** Returns the pages for `entries`. A page without changes is the same array as in `pages`. */
 function assignPages<Entry extends { id: string }>(
   pages: Entry[][],
   entries: ReadonlyMap<string, Entry>,
 ): Entry[][] {
-  const pagedIds = new Set(pages.flat().map(entry => entry.id));
-  const unassignedEntries = [...entries.values()].filter(entry => !pagedIds.has(entry.id));
+  const pagedEntries = indexEntriesById(pages);
+  const unassignedEntries = [...entries.values()].filter(entry => !pagedEntries.has(entry.id));
   const nextPages = pages.map(page => {
     if (page.every(entry => entries.get(entry.id) === entry)) {
       return page;
@@ -83,7 +91,7 @@ export async function openPagedStore<Metadata, Entry extends { id: string }>(
 
   return {
     initialMetadata: isIntact ? manifest.metadata : null,
-    initialEntries: new Map(intactPages.flat().map(entry => [entry.id, entry])),
+    initialEntries: indexEntriesById(intactPages),
     async writeEntries(metadata, entries) {
       const pages = assignPages(storedPages, entries);
       const values: Record<string, unknown> = {
