@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardRow, SectionHeader } from '../../../components';
@@ -30,7 +30,8 @@ function GroupHeader({ group: { categoryId, items } }: { group: ItemGroup }) {
   );
 }
 
-function OwnItemRow({ item }: { item: VaultItem }) {
+/** Memoised because each search keystroke creates new entries, mostly for the same items. */
+const OwnItemRow = memo(function OwnItemRow({ item }: { item: VaultItem }) {
   const navigation = useNavigation();
   const selectedId = useSelectedDetailId();
   const loans = listSecuredLoans(useVaultItems(item.vault_id)?.items ?? [], item.id);
@@ -51,7 +52,7 @@ function OwnItemRow({ item }: { item: VaultItem }) {
       onPress={() => navigation.navigate('ItemDetail', { vaultId: item.vault_id, itemId: item.id })}
     />
   );
-}
+});
 
 /** An earlier version may still open, so the row leads to the item's history. */
 function OwnUnreadableRow({ item }: { item: UnreadableItem }) {
