@@ -1,6 +1,11 @@
 import { createTestEmail } from '../../testing/server/accountRecord';
 import { createActiveShare, inviteGrantee } from '../../testing/server/vaultScenarios';
-import { enterGranteeEmail, openFamilyTab, openNotifications } from '../support/shareActions';
+import {
+  confirmAction,
+  enterGranteeEmail,
+  openFamilyTab,
+  openNotifications,
+} from '../support/shareActions';
 import { createNamedAccount, createSampleFamily } from './support/sampleAccounts';
 import { closeDialog, pressButton, revealText, selectTab, typePin } from './support/screenActions';
 import { test } from './support/screenTest';
@@ -78,10 +83,15 @@ test('the owner’s shares', async ({ server, openUnlockedPage, inspectScreen })
   await page.context().setOffline(false);
   await pressButton(page, /^Change/);
   await inspectScreen(page, 'family/editor-records');
+
+  await page.goBack();
+  await confirmAction(page, 'Stop sharing');
+  await revealText(page, 'Invite again');
+  await inspectScreen(page, 'family/share-ended');
 });
 
 test('a trusted person’s view', async ({ server, openUnlockedPage, inspectScreen }) => {
-  const { trustedPerson } = await createSampleFamily(server);
+  const { owner, trustedPerson, itemIds } = await createSampleFamily(server);
   const uncle = await createNamedAccount(server, 'Anil Deshpande');
   await inviteGrantee(uncle, trustedPerson.email, { scope: 'full_vault' });
   const page = await openUnlockedPage(trustedPerson);
@@ -97,4 +107,12 @@ test('a trusted person’s view', async ({ server, openUnlockedPage, inspectScre
 
   await pressButton(page, 'SBI Savings');
   await inspectScreen(page, 'family/shared-record');
+
+  await owner.session.vault.deleteItem(itemIds.homeLoan);
+  await owner.session.sync.syncNow();
+  await page.goBack();
+  await page.goBack();
+  await openNotifications(page);
+  await revealText(page, 'Meera Sharma deleted Home loan');
+  await inspectScreen(page, 'family/notifications-deleted-record');
 });

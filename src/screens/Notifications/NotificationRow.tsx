@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type IconName, IconTile, Text, Touchable } from '../../components';
 import type { NotificationRecord, NotificationType } from '../../domain/accountRecords';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNotificationStore } from '../../store/notificationStore';
 import { useOwnVaultId, usePersonName } from '../../store/vaultStore';
 import { type AppTheme, radii, spacing, type Tone, useThemedStyles } from '../../theme';
@@ -50,6 +51,7 @@ function useNotificationText(notification: NotificationRecord): string {
 export function NotificationRow({ notification }: { notification: NotificationRecord }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const openNotification = useOpenNotification();
   const text = useNotificationText(notification);
   const time = lightFormat(notification.created_at, 'h:mm aaa');
@@ -61,7 +63,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       onPress={() => openNotification(notification)}
       style={styles.row}
     >
-      <IconTile {...APPEARANCES[notification.type]} />
+      {!isLargeText && <IconTile {...APPEARANCES[notification.type]} />}
       <View style={styles.texts}>
         <Text variant={isUnread ? 'rowTitle' : 'body'}>{text}</Text>
         <Text variant="caption" color="onSurfaceVariant">

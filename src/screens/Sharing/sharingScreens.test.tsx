@@ -6,6 +6,7 @@ import { createTestItem } from '../../../testing/itemFactory';
 import { renderInSession } from '../../../testing/renderVaultScreen';
 import { createTestShareView } from '../../../testing/shareFactory';
 import { pressButton } from '../../../testing/userActions';
+import { OfflineContext } from '../../hooks/useIsOffline';
 import type { RootStackParamList } from '../../navigation/types';
 import type { ShareView } from '../../services/sharing/sharingTypes';
 import { ShareDetailScreen } from './ShareDetailScreen';
@@ -15,7 +16,11 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 const ITEM = createTestItem();
 
 /** Shows the owner's screen `routeName` for `share`, and resolves to the recorded actions. */
-async function renderOwnerScreen(routeName: 'ShareDetail' | 'ShareEditor', share: ShareView) {
+async function renderOwnerScreen(
+  routeName: 'ShareDetail' | 'ShareEditor',
+  share: ShareView,
+  { isOffline = false } = {},
+) {
   const sharing = {
     state: createStore(() => ({ outgoingShares: [share], incomingShares: [] })),
     getShareEvents: jest.fn().mockResolvedValue([]),
@@ -25,10 +30,12 @@ async function renderOwnerScreen(routeName: 'ShareDetail' | 'ShareEditor', share
   };
   const params = { shareId: share.record.id };
   await renderInSession(
-    <Stack.Navigator initialRouteName={routeName} screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="ShareDetail" component={ShareDetailScreen} initialParams={params} />
-      <Stack.Screen name="ShareEditor" component={ShareEditorScreen} initialParams={params} />
-    </Stack.Navigator>,
+    <OfflineContext value={isOffline}>
+      <Stack.Navigator initialRouteName={routeName} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ShareDetail" component={ShareDetailScreen} initialParams={params} />
+        <Stack.Screen name="ShareEditor" component={ShareEditorScreen} initialParams={params} />
+      </Stack.Navigator>
+    </OfflineContext>,
     { items: [ITEM], sharing },
   );
   return sharing;
@@ -49,6 +56,12 @@ describe('ShareDetail', () => {
     await pressButton('They match, renew the share');
 
     expect(renewShare).toHaveBeenCalledWith(share.record.id, share.keyFingerprint);
+  });
+
+  it('disables Change while offline', async () => {
+    await renderOwnerScreen('ShareDetail', createTestShareView(), { isOffline: true });
+
+    expect(await screen.findByRole('button', { name: 'Change' })).toBeDisabled();
   });
 
   it('resends an invitation whose mail failed', async () => {

@@ -49,12 +49,12 @@ export function ShareTags({ share }: { share: ShareView }) {
   const { permission } = share.terms;
   return (
     <>
+      <EmergencyTag share={share} />
       <Tag
         tone="info"
         icon={permission === 'edit' ? 'pencil-outline' : 'eye-outline'}
         label={t(`sharing.permission.${permission}`)}
       />
-      <EmergencyTag share={share} />
       {share.isVerified && (
         <Tag tone="success" icon="shield-check" label={t('sharing.tags.verified')} />
       )}

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { ButtonRow, ProgressBar } from '../../../components';
+import { ButtonRow, ProgressBar, Text } from '../../../components';
+import { DAY_MS } from '../../../domain/primitives';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useSharingActions } from '../../../store/sharingStore';
 import { useSyncActions } from '../../../store/syncStore';
+import { spacing } from '../../../theme';
 import { useChangeLabels } from '../../Sync/useChangeLabels';
 import { ConfirmedActionButton } from '../components/ConfirmedActionButton';
 import { useShareDirection } from '../hooks/useShareDirection';
@@ -17,9 +20,16 @@ function DelayProgress({ share: { record } }: { share: ShareView }) {
   if (startTime === null || endTime === null) {
     return null;
   }
-  const elapsedFraction = Math.min(1, (getServerTime() - startTime) / (endTime - startTime));
+  const currentTime = getServerTime();
+  const elapsedFraction = (currentTime - startTime) / (endTime - startTime);
+  const remainingDayCount = Math.max(1, Math.ceil((endTime - currentTime) / DAY_MS));
   return (
-    <ProgressBar tone="warning" value={elapsedFraction} label={t('sharing.emergency.progress')} />
+    <View style={styles.progress}>
+      <Text variant="captionStrong">
+        {t('sharing.emergency.daysLeft', { count: remainingDayCount })}
+      </Text>
+      <ProgressBar tone="warning" value={elapsedFraction} label={t('sharing.emergency.progress')} />
+    </View>
   );
 }
 
@@ -86,3 +96,7 @@ export function EmergencyCard({ share }: { share: ShareView }) {
     </StatusCard>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.xs },
+});

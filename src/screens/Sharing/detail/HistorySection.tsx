@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, ErrorNotice, Notice, Section, SkeletonList, Text } from '../../../components';
 import type { ShareEvent } from '../../../domain/shareRecords';
@@ -8,7 +8,7 @@ import { useIsOffline } from '../../../hooks/useIsOffline';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useOwnVaultId } from '../../../store/vaultStore';
-import { type AppTheme, radii, spacing, useThemedStyles } from '../../../theme';
+import { type AppTheme, radii, spacing, typography, useThemedStyles } from '../../../theme';
 import { useChangeLabels } from '../../Sync/useChangeLabels';
 import { useItemTitle } from '../hooks/useItemTitle';
 import { getPeerLabel } from '../text/shareText';
@@ -24,9 +24,10 @@ function EventRow(props: { share: ShareView; event: ShareEvent; isLast: boolean 
   const { formatTime } = useChangeLabels();
   const title = useItemTitle(share.record.vault_id, event.item_id) ?? t('sharing.history.anItem');
   const actor = event.actor_id === useOwnVaultId() ? t('sync.you') : getPeerLabel(share);
+  const titleLineHeight = typography.label.lineHeight * useWindowDimensions().fontScale;
   return (
     <View accessible style={styles.event}>
-      <View style={styles.rail}>
+      <View style={[styles.rail, { paddingTop: (titleLineHeight - DOT_SIZE) / 2 }]}>
         <View style={styles.dot} />
         {!isLast && <View style={styles.line} />}
       </View>
@@ -82,7 +83,7 @@ export function HistorySection({ share }: { share: ShareView }) {
 const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     event: { flexDirection: 'row', gap: spacing.md },
-    rail: { alignItems: 'center', gap: spacing.xs, paddingTop: 5 },
+    rail: { alignItems: 'center', gap: spacing.xs },
     dot: {
       width: DOT_SIZE,
       height: DOT_SIZE,

@@ -34,15 +34,16 @@ export function PendingInvitationCard({ share: { record } }: { share: ShareView 
       })}
     >
       <ErrorNotice message={resend.errorMessage} />
-      <Button
-        variant="tonal"
-        label={t('sharing.invitation.resend')}
-        isBusy={resend.isBusy}
-        isDisabled={isOffline || !canResend}
-        onPress={() => resend.run()}
-      />
-      {!canResend && (
-        <Text variant="caption" color="onSurfaceVariant" align="center">
+      {canResend ? (
+        <Button
+          variant="tonal"
+          label={t('sharing.invitation.resend')}
+          isBusy={resend.isBusy}
+          isDisabled={isOffline}
+          onPress={() => resend.run()}
+        />
+      ) : (
+        <Text variant="caption" color="onSurfaceVariant">
           {t('sharing.invitation.resendAfter', { time: formatTime(resendTime) })}
         </Text>
       )}

@@ -12,6 +12,9 @@ import { useShareDirection } from '../hooks/useShareDirection';
 import { isAwaitingRenewal } from '../shareGroups';
 import { getPeerLabel } from '../text/shareText';
 
+/** At a larger scale, a five-digit group wraps inside its column on a small phone. */
+const MAX_DIGIT_FONT_SCALE = 1.4;
+
 interface SafetyCodeSheetProps {
   share: ShareView;
   isVisible: boolean;
@@ -28,6 +31,7 @@ function CodeGrid({ fingerprint }: { fingerprint: string }) {
           variant="title"
           align="center"
           isTabular
+          maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}
           // A screen reader would otherwise read the group as one large number.
           aria-label={Array.from(digits).join(' ')}
           style={styles.digits}

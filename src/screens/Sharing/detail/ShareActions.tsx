@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '../../../components';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useSharingActions } from '../../../store/sharingStore';
 import { ConfirmedActionButton } from '../components/ConfirmedActionButton';
@@ -13,6 +14,7 @@ export function OwnerFooter({ share }: { share: ShareView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { revokeShare } = useSharingActions();
+  const isOffline = useIsOffline();
   const { status, record } = share;
   const ending = record.state === 'pending' ? 'cancel' : 'revoke';
   const texts = t(`sharing.${ending}`, { name: getPeerLabel(share), returnObjects: true });
@@ -31,6 +33,7 @@ export function OwnerFooter({ share }: { share: ShareView }) {
           <Button
             icon="tune-variant"
             label={t('sharing.detail.change')}
+            isDisabled={isOffline}
             onPress={() => navigation.navigate('ShareEditor', { shareId: record.id })}
           />
         )}

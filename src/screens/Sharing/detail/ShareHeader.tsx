@@ -2,21 +2,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Card, TagRow, Text } from '../../../components';
 import { isShareOpen } from '../../../domain/shareRecords';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { spacing } from '../../../theme';
 import { ShareTags, StatusTag } from '../components/ShareTags';
-import { getPeerLabel } from '../text/shareText';
+import { formatEmail, getPeerLabel } from '../text/shareText';
 
 export function ShareHeader({ share }: { share: ShareView }) {
+  const isStacked = useIsNarrowLayout();
+  const hasName = share.peerName !== null;
   return (
     <Card>
-      <View style={styles.person}>
+      <View style={isStacked ? styles.stack : styles.row}>
         <Avatar name={share.peerName} size={56} />
-        <View style={styles.names}>
-          <Text variant="header" isHeading>
+        <View style={!isStacked && styles.names}>
+          <Text variant={hasName ? 'header' : 'rowTitle'} isHeading>
             {getPeerLabel(share)}
           </Text>
-          {share.peerName !== null && <Text color="onSurfaceVariant">{share.peerEmail}</Text>}
+          {hasName && <Text color="onSurfaceVariant">{formatEmail(share.peerEmail)}</Text>}
         </View>
       </View>
       <TagRow>
@@ -28,6 +31,7 @@ export function ShareHeader({ share }: { share: ShareView }) {
 }
 
 const styles = StyleSheet.create({
-  person: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stack: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   names: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, type IconName, IconTile, Text } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing, type Tone, useAppTheme } from '../../../theme';
 
 interface StatusCardProps extends PropsWithChildren {
@@ -13,10 +14,11 @@ interface StatusCardProps extends PropsWithChildren {
 /** Explains a state of the share. `children` are the actions that change that state. */
 export function StatusCard({ icon, tone, texts, children }: StatusCardProps) {
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={tone === 'error' && { borderColor: colors.error }}>
       <View style={styles.heading}>
-        <IconTile icon={icon} tone={tone} size={36} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} size={36} />}
         <Text variant="rowTitle" isHeading style={styles.title}>
           {texts.title}
         </Text>

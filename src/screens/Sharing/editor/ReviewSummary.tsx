@@ -4,7 +4,7 @@ import { Avatar, CardGroup, ListRow, Notice } from '../../../components';
 import { emailSchema } from '../../../domain/primitives';
 import { useRecordsInScope } from '../hooks/useVaultRecords';
 import { createRecordRows } from '../recordEntries';
-import { formatRecordCounts } from '../text/shareText';
+import { formatEmail, formatRecordCounts } from '../text/shareText';
 import type { ShareDraft } from './shareDraft';
 
 /** Says in plain words what the draft gives the person, and what a change takes away. */
@@ -20,7 +20,7 @@ export function ReviewSummary({ draft: { baseShare, email, terms } }: { draft: S
   const unsyncedCount = [...records.items, ...records.documents].filter(
     record => record.version === 0,
   ).length;
-  const address = emailSchema.safeParse(email).data ?? email;
+  const address = formatEmail(emailSchema.safeParse(email).data ?? email);
   const name = baseShare?.peerName ?? null;
   const counts = formatRecordCounts(t, records.items.length, records.documents.length);
   const isAccepted = baseShare?.record.state === 'active';

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '../../../components';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { ShareCard } from '../components/ShareCard';
 import { useDayFormatter } from '../hooks/useDayFormatter';
 import { describeEnding, type ShareDirection } from '../text/shareText';
+import { ShareSection } from './ShareSection';
 
 export function EndedShares(props: { shares: ShareView[]; direction: ShareDirection }) {
   const { t } = useTranslation();
   const formatDay = useDayFormatter();
-  if (props.shares.length === 0) {
-    return null;
-  }
   return (
-    <Section title={t('sharing.family.ended')}>
+    <ShareSection title={t('sharing.family.ended')}>
       {props.shares.map(share => (
         <ShareCard
           key={share.record.id}
@@ -21,6 +18,6 @@ export function EndedShares(props: { shares: ShareView[]; direction: ShareDirect
           subtitle={`${describeEnding(t, share, props.direction)} · ${formatDay(share.record.updated_at)}`}
         />
       ))}
-    </Section>
+    </ShareSection>
   );
 }

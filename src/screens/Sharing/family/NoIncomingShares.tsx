@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { CardGroup, DetailRow, EmptyState, IconButton, showToast } from '../../../components';
+import { CardGroup, DetailRow, EmptyState, IconButton, showToast, Text } from '../../../components';
 import { useDependencies } from '../../../store/appContext';
 import { useProfile } from '../../../store/profileStore';
-import { spacing } from '../../../theme';
+import { formatEmail } from '../text/shareText';
 
 /** Shows the signed-in address, since an invitation to any other never arrives. */
 export function NoIncomingShares() {
@@ -20,31 +20,26 @@ export function NoIncomingShares() {
   }
 
   return (
-    <EmptyState
-      illustration="mail"
-      title={t('sharing.family.emptyIncomingTitle')}
-      message={t('sharing.family.emptyIncomingMessage')}
-    >
-      <View style={styles.address}>
-        <CardGroup>
-          <DetailRow
-            label={t('sharing.family.yourAddress')}
-            value={email}
-            trailing={
-              <IconButton
-                variant="plain"
-                icon="content-copy"
-                label={t('sharing.family.copyAddress')}
-                onPress={copyAddress}
-              />
-            }
-          />
-        </CardGroup>
-      </View>
-    </EmptyState>
+    <View>
+      <EmptyState
+        illustration="mail"
+        title={t('sharing.family.emptyIncomingTitle')}
+        message={t('sharing.family.emptyIncomingMessage')}
+      />
+      <CardGroup>
+        <DetailRow
+          label={t('sharing.family.yourAddress')}
+          value={<Text variant="rowTitle">{formatEmail(email)}</Text>}
+          trailing={
+            <IconButton
+              variant="plain"
+              icon="content-copy"
+              label={t('sharing.family.copyAddress')}
+              onPress={copyAddress}
+            />
+          }
+        />
+      </CardGroup>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  address: { alignSelf: 'stretch', marginTop: spacing.md },
-});

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Section } from '../../../components';
+import { EmptyState } from '../../../components';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useSharingStore } from '../../../store/sharingStore';
 import { ShareCard } from '../components/ShareCard';
@@ -9,6 +9,7 @@ import { useRecordsInScope } from '../hooks/useVaultRecords';
 import { groupShares } from '../shareGroups';
 import { describeScope } from '../text/shareText';
 import { EndedShares } from './EndedShares';
+import { ShareSection } from './ShareSection';
 
 function OutgoingShareCard({ share }: { share: ShareView }) {
   const { t } = useTranslation();
@@ -29,17 +30,8 @@ function OutgoingShareCard({ share }: { share: ShareView }) {
   return <ShareCard share={share} subtitle={subtitle} />;
 }
 
-function ShareSection({ title, shares }: { title: string; shares: ShareView[] }) {
-  if (shares.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={title}>
-      {shares.map(share => (
-        <OutgoingShareCard key={share.record.id} share={share} />
-      ))}
-    </Section>
-  );
+function renderShareCard(share: ShareView) {
+  return <OutgoingShareCard key={share.record.id} share={share} />;
 }
 
 export function OutgoingShares({ onNewShare }: { onNewShare: () => void }) {
@@ -59,8 +51,12 @@ export function OutgoingShares({ onNewShare }: { onNewShare: () => void }) {
           }}
         />
       )}
-      <ShareSection title={t('sharing.family.active')} shares={groups.activeShares} />
-      <ShareSection title={t('sharing.family.pending')} shares={groups.pendingShares} />
+      <ShareSection title={t('sharing.family.active')}>
+        {groups.activeShares.map(renderShareCard)}
+      </ShareSection>
+      <ShareSection title={t('sharing.family.pending')}>
+        {groups.pendingShares.map(renderShareCard)}
+      </ShareSection>
       <EndedShares shares={groups.endedShares} direction="outgoing" />
     </>
   );

@@ -27,6 +27,7 @@ function OpenVaultCard({ share }: { share: ShareView }) {
         <RecordLinkRow key={row.key} row={row} />
       ))}
       <ListRow
+        icon="format-list-bulleted"
         title={t('sharing.family.seeAll')}
         subtitle={formatRecordCounts(t, records.items.length, records.documents.length)}
         onPress={() => navigation.navigate('SharedVault', { vaultId })}

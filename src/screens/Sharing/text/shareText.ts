@@ -8,8 +8,13 @@ export type ShareDirection = 'outgoing' | 'incoming';
 
 const MAX_LISTED_TITLE_COUNT = 2;
 
+/** For display only: a zero-width space lets a long address wrap at its "@", not inside a word. */
+export function formatEmail(email: string): string {
+  return email.replace('@', '\u200b@');
+}
+
 export function getPeerLabel(share: ShareView): string {
-  return share.peerName ?? share.peerEmail;
+  return share.peerName ?? formatEmail(share.peerEmail);
 }
 
 function formatTitles(t: TFunction, titles: string[]): string {
