@@ -1,16 +1,9 @@
 import { createSampleFamily } from './support/sampleAccounts';
-import { closeDialog, pressButton, selectTab } from './support/screenActions';
+import { closeDialog, pressButton, revealText, selectTab } from './support/screenActions';
 import { test } from './support/screenTest';
 
 test('readiness and the summary', async ({ server, openUnlockedPage, inspectScreen }) => {
   const page = await openUnlockedPage((await createSampleFamily(server)).owner);
-  await pressButton(page, 'things need your attention');
-  await inspectScreen(page, 'preparedness/checks');
-
-  await selectTab(page, 'By nominee');
-  await inspectScreen(page, 'preparedness/nominees');
-
-  await page.goBack();
   await selectTab(page, 'Settings');
   await pressButton(page, 'When it matters');
   await inspectScreen(page, 'preparedness/summary');
@@ -29,4 +22,17 @@ test('readiness and the summary', async ({ server, openUnlockedPage, inspectScre
   await page.goBack();
   await pressButton(page, 'After a death: do these first');
   await inspectScreen(page, 'preparedness/first-steps');
+
+  await page.goBack();
+  await selectTab(page, 'Vault');
+  await pressButton(page, 'things need your attention');
+  await inspectScreen(page, 'preparedness/checks');
+
+  await selectTab(page, 'By nominee');
+  await inspectScreen(page, 'preparedness/nominees');
+
+  await selectTab(page, 'To do');
+  await pressButton(page, 'Dismiss: EPS pension');
+  await revealText(page, 'Undo');
+  await inspectScreen(page, 'preparedness/check-dismissed');
 });

@@ -27,7 +27,7 @@ import {
 } from './claims/claimText';
 import { ContactSection, PapersSection } from './claims/guideSections';
 import { useClaimProgress } from './claims/useClaimProgress';
-import { formatNomineeShares } from './summary/summaryText';
+import { listNomineeShares } from './summary/summaryText';
 
 function ClaimGuide({ item, initialRoute }: { item: VaultItem; initialRoute?: ClaimRoute }) {
   const context = useDisplayContext(item.vault_id);
@@ -38,7 +38,7 @@ function ClaimGuide({ item, initialRoute }: { item: VaultItem; initialRoute?: Cl
   const claimRoute = routes.find(route => route === selectedRoute) ?? getDefaultClaimRoute(item);
   const { stepIds, counts } = useClaimProgress(item, claimRoute);
   const deadline = findClaimDeadline(item);
-  const nomineeShares = formatNomineeShares(t, item.payload);
+  const nomineeShares = listNomineeShares(t, item.payload).join('\n');
 
   return (
     <Screen title={getGuideTitle(t, item)}>

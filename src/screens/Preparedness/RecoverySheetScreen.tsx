@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, CardGroup, EmptyState, ListRow, Notice, Screen, Text } from '../../components';
+import {
+  Button,
+  CardGroup,
+  EmptyState,
+  ListRow,
+  Notice,
+  Screen,
+  Section,
+  Text,
+} from '../../components';
 import { useAccountActions } from '../../store/accountStore';
 import { useProfile } from '../../store/profileStore';
 import { CurrentPinEntry } from '../Lock/components/CurrentPinEntry';
@@ -15,19 +25,23 @@ function Introduction({ onContinue }: { onContinue: () => void }) {
       title={t('navigation.pages.RecoverySheet')}
       footer={<Button label={t('common.continue')} onPress={onContinue} />}
     >
-      <EmptyState
-        illustration="key"
-        title={t('preparedness.recoverySheet.introTitle')}
-        message={t('preparedness.recoverySheet.introMessage')}
-      />
-      <CardGroup>
-        <ListRow icon="key-outline" title={t('preparedness.recoverySheet.contents.words')} />
-        <ListRow icon="email-outline" title={t('preparedness.recoverySheet.contents.email')} />
-        <ListRow
-          icon="format-list-numbered"
-          title={t('preparedness.recoverySheet.contents.steps')}
+      <View>
+        <EmptyState
+          illustration="key"
+          title={t('preparedness.recoverySheet.introTitle')}
+          message={t('preparedness.recoverySheet.introMessage')}
         />
-      </CardGroup>
+      </View>
+      <Section title={t('preparedness.recoverySheet.contents.title')}>
+        <CardGroup>
+          <ListRow icon="key-outline" title={t('preparedness.recoverySheet.contents.words')} />
+          <ListRow icon="email-outline" title={t('preparedness.recoverySheet.contents.email')} />
+          <ListRow
+            icon="format-list-numbered"
+            title={t('preparedness.recoverySheet.contents.steps')}
+          />
+        </CardGroup>
+      </Section>
     </Screen>
   );
 }

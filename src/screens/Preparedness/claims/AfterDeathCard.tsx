@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardGroup, Chip, ChipRow, Icon, IconTile, Text, Touchable } from '../../../components';
+import { CardGroup, Chip, ChipRow, Icon, Text, Touchable } from '../../../components';
+import { RowContent } from '../../../components/lists/RowContent';
 import type { Person } from '../../../domain/items/itemPayload';
 import { getPersonName } from '../../../domain/items/people';
 import { listClaimSubjects } from '../../../domain/preparedness/claimTasks';
@@ -24,7 +25,7 @@ function DeceasedPicker({ summary, deceased, onSelectDeceased }: AfterDeathCardP
   return (
     <View style={styles.body}>
       <Text>{t('claims.afterDeath.introduction')}</Text>
-      <View>
+      <View style={styles.picker}>
         <Text variant="label">{t('claims.afterDeath.whoDied')}</Text>
         <ChipRow isWrapped>
           {people.map(person => (
@@ -46,20 +47,14 @@ export function AfterDeathCard(props: AfterDeathCardProps) {
   const isExpanded = props.deceased !== null;
   return (
     <CardGroup>
-      <Touchable
-        feedback="highlight"
-        aria-expanded={isExpanded}
-        onPress={props.onToggle}
-        style={styles.toggle}
-      >
-        <IconTile icon="candle" tone="property" />
-        <View style={styles.title}>
-          <Text variant="rowTitle">{t('claims.afterDeath.title')}</Text>
-          <Text variant="caption" color="onSurfaceVariant">
-            {t('claims.afterDeath.hint')}
-          </Text>
-        </View>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
+      <Touchable feedback="highlight" aria-expanded={isExpanded} onPress={props.onToggle}>
+        <RowContent
+          icon="candle"
+          tone="property"
+          title={t('claims.afterDeath.title')}
+          subtitle={t('claims.afterDeath.hint')}
+          accessory={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />}
+        />
       </Touchable>
       {isExpanded && <DeceasedPicker {...props} />}
     </CardGroup>
@@ -67,13 +62,6 @@ export function AfterDeathCard(props: AfterDeathCardProps) {
 }
 
 const styles = StyleSheet.create({
-  toggle: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
-  },
-  title: { flex: 1 },
+  picker: { gap: spacing.xs },
   body: { gap: spacing.md, padding: 14, paddingBottom: spacing.sm },
 });

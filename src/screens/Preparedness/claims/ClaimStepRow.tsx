@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Icon, Text, Touchable } from '../../../components';
+import { InlineIcon, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 import { usePrivateFlag } from '../usePrivateFlag';
 
@@ -14,7 +14,7 @@ export function ClaimStepRow({ stepKey, text }: { stepKey: string; text: string 
       onPress={() => setFlag(!isCompleted)}
       style={styles.row}
     >
-      <Icon
+      <InlineIcon
         name={isCompleted ? 'check-circle' : 'checkbox-blank-circle-outline'}
         color={isCompleted ? 'primary' : 'outline'}
         size={24}
@@ -28,5 +28,5 @@ export function ClaimStepRow({ stepKey, text }: { stepKey: string; text: string 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: 14 },
-  text: { flex: 1, paddingTop: 2 },
+  text: { flex: 1 },
 });

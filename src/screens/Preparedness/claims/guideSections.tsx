@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CardGroup, Icon, Section, Text } from '../../../components';
+import { Card, CardGroup, InlineIcon, Section, Text } from '../../../components';
 import { findEntitlementTemplate } from '../../../domain/items/entitlementTemplates';
 import type { FieldKey } from '../../../domain/items/fields';
 import { isMinor } from '../../../domain/items/nominees';
@@ -76,7 +76,7 @@ export function PapersSection({
       <Card>
         {paperIds.map(id => (
           <View key={id} style={styles.paper}>
-            <Icon name="file-document-outline" size={20} color="primary" />
+            <InlineIcon name="file-document-outline" size={20} color="primary" />
             <Text style={styles.paperText}>{t(`claims.papers.${id}`)}</Text>
           </View>
         ))}

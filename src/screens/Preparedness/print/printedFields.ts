@@ -1,9 +1,10 @@
 import { maskIdentifier } from '../../../domain/items/identifiers';
 import { isNomineeMissing } from '../../../domain/items/nominees';
 import { MASKED_AMOUNT } from '../../../domain/money';
+import { joinParts } from '../../../domain/text';
 import type { ItemContent } from '../../../domain/vaultContent';
 import { type DisplayContext, listFieldValues } from '../../Vault/text/displayFields';
-import { formatNomineeShares } from '../summary/summaryText';
+import { listNomineeShares } from '../summary/summaryText';
 
 export interface PrintOptions {
   hasFullIdentifiers: boolean;
@@ -65,7 +66,7 @@ export function listPrintedFields(
   const { t } = context;
   const nomineeText = isNomineeMissing(item)
     ? t('preparedness.nominees.missing')
-    : formatNomineeShares(t, item.payload);
+    : joinParts(listNomineeShares(t, item.payload));
 
   return [
     ...listFieldValues(item, context)

@@ -5,6 +5,7 @@ import { useToday } from '../../../hooks/useToday';
 import { usePrivateStateStore } from '../../../store/privateStateStore';
 import { useSharingStore } from '../../../store/sharingStore';
 import { useOwnVaultId, useVaultItems } from '../../../store/vaultStore';
+import { getPeerLabel } from '../../Sharing/text/shareText';
 import { useOwnerName } from '../../Vault/hooks/useOwnerName';
 
 /** The checks of the own vault. Empty until the vault has loaded. */
@@ -17,11 +18,12 @@ export function useReadinessChecks() {
   const today = useToday();
 
   const checks = useMemo(() => {
-    const shares = outgoingShares.flatMap(({ record, status, terms, peerName, peerEmail }) =>
-      status === 'declined' || status === 'revoked'
+    const shares = outgoingShares.flatMap(share => {
+      const { record, status, terms } = share;
+      return status === 'declined' || status === 'revoked'
         ? []
-        : [{ id: record.id, status, terms, personName: peerName ?? peerEmail }],
-    );
+        : [{ id: record.id, status, terms, personName: getPeerLabel(share) }];
+    });
     return items ? listReadinessChecks({ items, shares, ownerName, today }) : [];
   }, [items, outgoingShares, ownerName, today]);
 

@@ -6,6 +6,7 @@ import { formatLocalDate } from '../../../domain/calendarDate';
 import { joinParts } from '../../../domain/text';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { useLanguage } from '../../../store/preferencesStore';
+import { getPeerLabel } from '../../Sharing/text/shareText';
 import { useAmountFormatters } from '../../Vault/hooks/useAmountFormatters';
 import { listTotals } from './summaryText';
 import type { Summary } from './useSummary';
@@ -17,7 +18,7 @@ function PreviewNotice({ share }: { share: ShareView }) {
     <Notice
       icon="eye-outline"
       message={t(`preparedness.summary.${isOpen ? 'preview' : 'previewNotOpen'}`, {
-        name: share.peerName ?? share.peerEmail,
+        name: getPeerLabel(share),
       })}
     />
   );

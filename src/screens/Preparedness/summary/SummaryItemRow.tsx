@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Icon, type IconName, ListRow, Tag, Text } from '../../../components';
+import { Button, type IconName, InlineIcon, ListRow, Tag, Text } from '../../../components';
 import { getCategoryDefinition } from '../../../domain/items/categories';
+import type { ItemPayload } from '../../../domain/items/itemPayload';
 import { isNomineeMissing } from '../../../domain/items/nominees';
 import { getPersonName } from '../../../domain/items/people';
 import { getHeadlineAmount } from '../../../domain/items/totals';
@@ -15,13 +16,29 @@ import { CategoryIcon } from '../../Vault/components/CategoryIcon';
 import { useAmountFormatters } from '../../Vault/hooks/useAmountFormatters';
 import { getCategoryName } from '../../Vault/text/categoryText';
 import { getGuideTitle } from '../claims/claimText';
-import { formatNomineeShares } from './summaryText';
+import { listNomineeShares } from './summaryText';
+
+/** Beyond this count, the names would make the footer taller than the screen. */
+const MAX_LISTED_NOMINEE_COUNT = 3;
+/** The guide button wraps below the footer's text when it would leave less width than this. */
+const MIN_FOOTER_TEXT_WIDTH = 140;
+
+function describeNominees(t: TFunction, payload: ItemPayload): string {
+  const count = payload.nominees.length;
+  return count > MAX_LISTED_NOMINEE_COUNT
+    ? t('preparedness.summary.nomineeCount', { nomineeCount: count })
+    : t('preparedness.summary.nominees', {
+        count,
+        shares: listNomineeShares(t, payload).join('\n'),
+      });
+}
 
 function listFooterLines(t: TFunction, { payload }: VaultItem, ownerName: string) {
-  const { holders = [], original_location, branch, contact_name } = payload;
+  const { nominees, holders = [], original_location, branch, contact_name } = payload;
   const names = holders.map(holder => getPersonName(holder, ownerName)).join(', ');
   const isHeldByOthers = holders.some(({ name }) => name !== null);
   const lines: { icon: IconName; text: string | undefined | false }[] = [
+    { icon: 'account-outline', text: nominees.length > 0 && describeNominees(t, payload) },
     {
       icon: 'account-multiple-outline',
       text: isHeldByOthers && t('preparedness.summary.heldBy', { names }),
@@ -37,20 +54,15 @@ export function SummaryItemRow({ item, ownerName }: { item: VaultItem; ownerName
   const navigation = useNavigation();
   const { formatCompact } = useAmountFormatters();
   const styles = useThemedStyles(createStyles);
-  const { title, nominees, emi_inr } = item.payload;
+  const { fontScale } = useWindowDimensions();
+  const { title, emi_inr } = item.payload;
   const params = { vaultId: item.vault_id, itemId: item.id };
   const paise = getHeadlineAmount(item);
   const guideTitle = getGuideTitle(t, item);
-  const subtitle =
-    nominees.length > 0
-      ? t('preparedness.summary.nominees', {
-          count: nominees.length,
-          shares: formatNomineeShares(t, item.payload),
-        })
-      : joinParts([
-          getCategoryName(t, getCategoryDefinition(item).id),
-          emi_inr !== undefined && `${t('categories.fields.emi_inr')} ${formatCompact(emi_inr)}`,
-        ]);
+  const subtitle = joinParts([
+    getCategoryName(t, getCategoryDefinition(item).id),
+    emi_inr !== undefined && `${t('categories.fields.emi_inr')} ${formatCompact(emi_inr)}`,
+  ]);
 
   return (
     <>
@@ -65,10 +77,10 @@ export function SummaryItemRow({ item, ownerName }: { item: VaultItem; ownerName
         onPress={() => navigation.navigate('ItemDetail', params)}
       />
       <View style={styles.footer}>
-        <View style={styles.lines}>
+        <View style={[styles.lines, { flexBasis: MIN_FOOTER_TEXT_WIDTH * fontScale }]}>
           {listFooterLines(t, item, ownerName).map(({ icon, text }) => (
             <View key={icon} style={styles.line}>
-              <Icon name={icon} size={18} color="onSurfaceVariant" />
+              <InlineIcon name={icon} size={18} textVariant="caption" color="onSurfaceVariant" />
               <Text variant="caption" color="onSurfaceVariant" style={styles.lineText}>
                 {text}
               </Text>
@@ -81,6 +93,7 @@ export function SummaryItemRow({ item, ownerName }: { item: VaultItem; ownerName
           label={guideTitle}
           accessibilityLabel={`${guideTitle}: ${title}`}
           onPress={() => navigation.navigate('ClaimGuide', params)}
+          style={styles.guideButton}
         />
       </View>
     </>
@@ -94,17 +107,18 @@ const createStyles = ({ colors }: AppTheme) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'flex-end',
-      marginLeft: 14,
+      paddingHorizontal: 14,
       borderTopWidth: 1,
       borderColor: colors.outlineVariant,
     },
     lines: {
       flexGrow: 1,
       flexShrink: 1,
-      flexBasis: 140,
       gap: spacing.xs,
       paddingVertical: spacing.sm,
     },
-    line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     lineText: { flex: 1 },
+    // Cancels the button's padding, so that its label aligns with the amount above.
+    guideButton: { marginRight: -spacing.md },
   });

@@ -62,6 +62,7 @@ function NominationRow({
         getNominationCondition(t, item.payload) ?? institution,
       ])}
       value={paise === undefined ? null : formatCompact(paise)}
+      hasChevron={false}
       onPress={() => navigation.navigate('ItemDetail', { vaultId: item.vault_id, itemId: item.id })}
     />
   );

@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import type { ItemPayload } from '../../../domain/items/itemPayload';
 import { computeVaultTotals } from '../../../domain/items/totals';
 import type { NomineeGroup } from '../../../domain/preparedness/summaryGroups';
-import { joinParts } from '../../../domain/text';
 import type { VaultItem } from '../../../domain/vaultContent';
 import { formatNomineeShare } from '../../Vault/text/nomineeText';
 
@@ -27,13 +26,11 @@ export function listTotals(
   };
 }
 
-/** Such as "Arjun Sharma 60% · Diya Sharma 40%". */
-export function formatNomineeShares(t: TFunction, payload: ItemPayload): string {
-  return joinParts(
-    payload.nominees.map(
-      ({ name, share_pct }, index) =>
-        `${name}\u00a0${formatNomineeShare(t, share_pct, index, payload.is_successive_nomination)}`,
-    ),
+/** One text for each nominee, such as "Arjun Sharma 60%". */
+export function listNomineeShares(t: TFunction, payload: ItemPayload): string[] {
+  return payload.nominees.map(
+    ({ name, share_pct }, index) =>
+      `${name}\u00a0${formatNomineeShare(t, share_pct, index, payload.is_successive_nomination)}`,
   );
 }
 
