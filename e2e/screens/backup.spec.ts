@@ -2,7 +2,7 @@ import { exportBackupContent } from '../../testing/server/backupScenarios';
 import { createTestFile, openFileChooser } from '../support/documentActions';
 import { getTextbox } from '../support/itemActions';
 import { createNamedAccount, createSampleFamily } from './support/sampleAccounts';
-import { pressButton, revealText, selectTab } from './support/screenActions';
+import { pressButton, revealText, selectTab, stallOperation } from './support/screenActions';
 import { test } from './support/screenTest';
 
 test('exporting and restoring', async ({ server, openUnlockedPage, inspectScreen }) => {
@@ -53,4 +53,10 @@ test('exporting and restoring', async ({ server, openUnlockedPage, inspectScreen
   await pressButton(page, 'Export a backup');
   await revealText(page, 'Save or share the file');
   await inspectScreen(page, 'backup/exported');
+
+  await pressButton(page, /^Back$/);
+  await stallOperation(page, 'syncAccount');
+  await pressButton(page, 'Export a backup');
+  await revealText(page, 'Making your backup');
+  await inspectScreen(page, 'backup/exporting');
 });

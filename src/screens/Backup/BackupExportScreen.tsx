@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  ButtonRow,
   CardGroup,
   EmptyState,
   ErrorNotice,
@@ -11,14 +12,15 @@ import {
   showToast,
 } from '../../components';
 import { formatFileSize } from '../../domain/documents/fileSize';
+import { joinParts } from '../../domain/text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import type { ExportedBackup } from '../../services/backup/exportBackup';
 import { useBackupExport } from '../../store/backupStore';
-import { formatContentCounts } from './components/contentCounts';
 import { OmissionNotices } from './components/OmissionNotices';
 import { ProgressScreen } from './components/ProgressScreen';
+import { ResultScreen } from './components/ResultScreen';
 
 export function BackupExportScreen({ navigation }: RootScreenProps<'BackupExport'>) {
   const { t } = useTranslation();
@@ -63,7 +65,11 @@ interface ExportResultProps {
 function ExportResult({ title, backup, onRetry }: ExportResultProps) {
   const { t } = useTranslation();
   const isComplete = backup.omissions.length === 0;
-  const counts = formatContentCounts(t, backup.itemCount, backup.documentCount);
+  const fileSummary = joinParts([
+    t('common.recordCount', { count: backup.itemCount }),
+    t('common.documentCount', { count: backup.documentCount }),
+    formatFileSize(backup.sizeBytes),
+  ]);
   const share = useAsyncAction(async () => {
     if ((await backup.file.shareFile()) === 'shared') {
       showToast(t('backup.export.shared'));
@@ -71,34 +77,30 @@ function ExportResult({ title, backup, onRetry }: ExportResultProps) {
   });
 
   return (
-    <Screen
+    <ResultScreen
       title={title}
+      illustration={isComplete ? 'shield' : 'search'}
+      heading={t(isComplete ? 'backup.export.ready' : 'backup.export.incomplete')}
+      message={t(isComplete ? 'backup.export.readyMessage' : 'backup.export.incompleteMessage')}
       footer={
         <>
           <ErrorNotice message={share.errorMessage} />
-          {!isComplete && <Button variant="tonal" label={t('common.retry')} onPress={onRetry} />}
-          <Button
-            icon="tray-arrow-down"
-            label={t(isComplete ? 'backup.export.save' : 'backup.export.saveIncomplete')}
-            isBusy={share.isBusy}
-            onPress={() => share.run()}
-          />
+          <ButtonRow>
+            {!isComplete && <Button variant="tonal" label={t('common.retry')} onPress={onRetry} />}
+            <Button
+              icon="tray-arrow-down"
+              label={t(isComplete ? 'backup.export.save' : 'backup.export.saveIncomplete')}
+              isBusy={share.isBusy}
+              onPress={() => share.run()}
+            />
+          </ButtonRow>
         </>
       }
     >
-      <EmptyState
-        illustration={isComplete ? 'shield' : 'search'}
-        title={t(isComplete ? 'backup.export.ready' : 'backup.export.incomplete')}
-        message={t(isComplete ? 'backup.export.readyMessage' : 'backup.export.incompleteMessage')}
-      />
       <OmissionNotices omissions={backup.omissions} isSynced={backup.isSynced} />
       <CardGroup>
-        <ListRow
-          icon="file-lock-outline"
-          title={backup.fileName}
-          subtitle={`${counts} · ${formatFileSize(backup.sizeBytes)}`}
-        />
+        <ListRow icon="file-lock-outline" title={backup.fileName} subtitle={fileSummary} />
       </CardGroup>
-    </Screen>
+    </ResultScreen>
   );
 }

@@ -1,16 +1,24 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Notice, Screen, Skeleton, SkeletonList } from '../../components';
+import {
+  Button,
+  CardGroup,
+  EmptyState,
+  ListRow,
+  Screen,
+  Skeleton,
+  SkeletonList,
+} from '../../components';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { OpenedBackup } from '../../services/backup/readBackup';
 import type { RestorePlan } from '../../services/backup/restorePlan';
 import { useRestore, useRestorePlan } from '../../store/backupStore';
 import { radii } from '../../theme';
 import { BackupFileLoader } from './components/BackupFileLoader';
-import { formatContentCounts } from './components/contentCounts';
 import { ProgressScreen } from './components/ProgressScreen';
 import { RestorePreview } from './components/RestorePreview';
+import { ResultScreen } from './components/ResultScreen';
 
 export function BackupRestoreScreen() {
   return <BackupFileLoader>{backup => <RestoreSteps backup={backup} />}</BackupFileLoader>;
@@ -92,9 +100,12 @@ function PlanStep({ title, backup, onConfirm }: PlanStepProps) {
 function RestoreResult({ title, plan }: { title: string; plan: RestorePlan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { newItems, newDocuments } = plan;
   return (
-    <Screen
+    <ResultScreen
       title={title}
+      illustration="shield"
+      heading={t('backup.restore.done')}
       footer={
         <Button
           label={t('backup.restore.openVault')}
@@ -102,14 +113,23 @@ function RestoreResult({ title, plan }: { title: string; plan: RestorePlan }) {
         />
       }
     >
-      <EmptyState
-        illustration="shield"
-        title={t('backup.restore.done')}
-        message={formatContentCounts(t, plan.newItems.length, plan.newDocuments.length)}
-      />
-      {plan.newDocuments.length > 0 && (
-        <Notice icon="cloud-upload-outline" message={t('backup.restore.uploading')} />
-      )}
-    </Screen>
+      <CardGroup>
+        {newItems.length > 0 && (
+          <ListRow
+            icon="safe-square-outline"
+            title={t('common.recordCount', { count: newItems.length })}
+            subtitle={t('backup.restore.recordsHint')}
+          />
+        )}
+        {newDocuments.length > 0 && (
+          <ListRow
+            icon="cloud-upload-outline"
+            tone="info"
+            title={t('common.documentCount', { count: newDocuments.length })}
+            subtitle={t('backup.restore.uploading')}
+          />
+        )}
+      </CardGroup>
+    </ResultScreen>
   );
 }

@@ -41,7 +41,11 @@ export function BackupFileLoader({ children }: { children: (backup: OpenedBackup
             illustration="search"
             title={t('backup.open.failed')}
             message={getErrorCodeMessage(t, state.errorCode)}
-            action={{ label: t('backup.open.chooseAnother'), onPress: pickFile }}
+            action={{
+              label: t('backup.open.chooseAnother'),
+              icon: 'folder-open-outline',
+              onPress: pickFile,
+            }}
           />
         </Screen>
       );

@@ -14,12 +14,16 @@ interface BackupHeroProps {
 
 export function BackupHero({ eyebrow, title, itemCount, documents }: BackupHeroProps) {
   const { t } = useTranslation();
-  const sizeSuffix =
-    documents.length > 0 ? ` (${formatFileSize(sumDocumentBytes(documents))})` : '';
   const statistics = [
     { label: t('backup.records'), value: String(itemCount) },
-    { label: t('documents.title'), value: `${documents.length}${sizeSuffix}` },
+    { label: t('documents.title'), value: String(documents.length) },
   ];
+  if (documents.length > 0) {
+    statistics.push({
+      label: t('backup.documentSize'),
+      value: formatFileSize(sumDocumentBytes(documents)),
+    });
+  }
   return (
     <HeroCard statistics={statistics}>
       <Text variant="label" color="onBrandMuted">

@@ -1,21 +1,19 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
+import { CardGroup, ListRow, Notice, Section } from '../../../components';
 import type { BackupOmission } from '../../../domain/backup/backupEntries';
 import { getCategoryDefinition } from '../../../domain/items/categories';
 import { getCategoryName } from '../../Vault/text/categoryText';
 
-function describeOmission(t: TFunction, omission: BackupOmission): string {
+function getOmissionName(t: TFunction, omission: BackupOmission): string {
   switch (omission.cause) {
     case 'unreadable_item':
-      return t('backup.omissions.unreadable_item', {
-        name: getCategoryName(t, getCategoryDefinition(omission).id),
-      });
+      return getCategoryName(t, getCategoryDefinition(omission).id);
     case 'unreadable_document':
-      return t('backup.omissions.unreadable_document');
+      return t('documents.detail.title');
     default:
-      return t(`backup.omissions.${omission.cause}`, { name: omission.name });
+      return omission.name;
   }
 }
 
@@ -30,11 +28,19 @@ export function OmissionNotices({ omissions, isSynced }: OmissionNoticesProps) {
   return (
     <>
       {omissions.length > 0 && (
-        <Notice
-          tone="warning"
-          title={t('backup.omissions.title', { count: omissions.length })}
-          message={omissions.map(omission => describeOmission(t, omission)).join('\n')}
-        />
+        <Section tone="warning" title={t('backup.omissions.title', { count: omissions.length })}>
+          <CardGroup>
+            {omissions.map((omission, index) => (
+              <ListRow
+                key={index}
+                icon="file-alert-outline"
+                tone="warning"
+                title={getOmissionName(t, omission)}
+                subtitle={t(`backup.omissions.${omission.cause}`)}
+              />
+            ))}
+          </CardGroup>
+        </Section>
       )}
       {!isSynced && <Notice icon="cloud-off-outline" message={t('backup.omissions.notSynced')} />}
     </>

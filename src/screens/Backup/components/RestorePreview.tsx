@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, CardGroup, EmptyState, ListRow, Notice, Screen } from '../../../components';
+import { Button, CardGroup, ListRow, Notice, Screen } from '../../../components';
 import type { RestoreLimit } from '../../../domain/backup/restoreLimits';
 import { formatFileSize } from '../../../domain/documents/fileSize';
 import { PLAN_LIMITS } from '../../../domain/plans';
 import type { RestorePlan } from '../../../services/backup/restorePlan';
 import { BackupHero } from './BackupHero';
+import { ResultScreen } from './ResultScreen';
 
 interface RestorePreviewProps {
   title: string;
@@ -32,9 +33,14 @@ function LimitNotice({ limit }: { limit: RestoreLimit }) {
   );
 }
 
-function SkippedRows({ plan: { presentCount, deletedCount } }: { plan: RestorePlan }) {
+function hasNewContent({ newItems, newDocuments }: RestorePlan): boolean {
+  return newItems.length + newDocuments.length > 0;
+}
+
+function PlanFacts({ plan }: { plan: RestorePlan }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { presentCount, deletedCount } = plan;
   return (
     <CardGroup>
       <ListRow
@@ -56,6 +62,14 @@ function SkippedRows({ plan: { presentCount, deletedCount } }: { plan: RestorePl
           onPress={() => navigation.navigate('DeletedRecords')}
         />
       )}
+      {hasNewContent(plan) && (
+        <ListRow
+          icon="account-multiple-outline"
+          tone="info"
+          title={t('backup.restore.sharingTitle')}
+          subtitle={t('backup.restore.sharing')}
+        />
+      )}
     </CardGroup>
   );
 }
@@ -65,16 +79,16 @@ export function RestorePreview({ title, plan, onConfirm }: RestorePreviewProps) 
   const navigation = useNavigation();
   const { newItems, newDocuments, limit } = plan;
 
-  if (newItems.length + newDocuments.length === 0) {
+  if (!hasNewContent(plan)) {
     return (
-      <Screen title={title}>
-        <EmptyState
-          illustration="checklist"
-          title={t('backup.restore.nothingTitle')}
-          message={t('backup.restore.nothingMessage')}
-        />
-        <SkippedRows plan={plan} />
-      </Screen>
+      <ResultScreen
+        title={title}
+        illustration="checklist"
+        heading={t('backup.restore.nothingTitle')}
+        message={t('backup.restore.nothingMessage')}
+      >
+        <PlanFacts plan={plan} />
+      </ResultScreen>
     );
   }
 
@@ -97,12 +111,7 @@ export function RestorePreview({ title, plan, onConfirm }: RestorePreviewProps) 
         documents={newDocuments}
       />
       {limit !== null && <LimitNotice limit={limit} />}
-      <SkippedRows plan={plan} />
-      <Notice
-        tone="neutral"
-        icon="account-multiple-outline"
-        message={t('backup.restore.sharing')}
-      />
+      <PlanFacts plan={plan} />
     </Screen>
   );
 }
