@@ -84,6 +84,7 @@ const createStyles = ({ colors }: AppTheme) =>
       justifyContent: 'center',
       gap: 6,
       paddingHorizontal: spacing.sm,
+      paddingVertical: spacing.xs,
       borderRadius: 10,
     },
     selectedSegment: {

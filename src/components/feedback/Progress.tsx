@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, useAppTheme, useThemedStyles, type AppTheme, type Tone } from '../../theme';
+import { radii, useAppTheme, useThemedStyles, type AppTheme } from '../../theme';
 
 interface MeterProps extends PropsWithChildren {
   label: string;
@@ -29,12 +29,12 @@ interface ProgressBarProps {
   value: number;
   /** Read by screen readers. */
   label: string;
-  tone?: Tone;
+  tone?: 'primary' | 'warning';
 }
 
 export function ProgressBar({ value, label, tone = 'primary' }: ProgressBarProps) {
   const styles = useThemedStyles(createStyles);
-  const backgroundColor = useAppTheme().tones[tone].foreground;
+  const backgroundColor = useAppTheme().colors[tone === 'warning' ? 'warningFill' : 'primary'];
   const percent = Math.min(Math.max(value, 0), 1) * 100;
   return (
     <Meter label={label} percent={percent} style={styles.track}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing, useThemedStyles, type AppTheme } from '../../theme';
 import { Icon } from '../basic/Icon';
@@ -10,6 +11,8 @@ import { RowContent, type RowContentProps } from './RowContent';
 
 /** The longest `value`, in characters, that leaves the title enough width beside it. */
 const MAX_INLINE_VALUE_LENGTH = { narrow: 6, regular: 15 };
+/** Keeps the largest amount on one line of a 360-point screen. */
+const MAX_VALUE_FONT_SCALE = 1.75;
 
 interface ListRowProps extends RowContentProps {
   value?: string | null;
@@ -33,11 +36,12 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useThemedStyles(createStyles);
   const maxInlineLength = MAX_INLINE_VALUE_LENGTH[useIsNarrowLayout() ? 'narrow' : 'regular'];
-  const isStacked = (value?.length ?? 0) > maxInlineLength;
+  const isLargeText = useIsLargeText();
+  const isStacked = (value?.length ?? 0) > (isLargeText ? 0 : maxInlineLength);
   const aside = Boolean(value || trailing) && (
     <View style={isStacked ? styles.stackedAside : styles.aside}>
       {value ? (
-        <Text variant="rowTitle" isTabular>
+        <Text variant="rowTitle" isTabular maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
           {value}
         </Text>
       ) : null}

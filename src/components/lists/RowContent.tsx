@@ -49,9 +49,11 @@ export function RowContent({
   const isLargeText = useIsLargeText();
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const tile = leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} />);
+  // The subtitle is not dimmed, because it may say why the row is disabled.
+  const disabledStyle = isDisabled && styles.disabled;
   return (
-    <View style={[styles.row, isDisabled && styles.disabled]}>
-      {!isLargeText && tile}
+    <View style={styles.row}>
+      {tile && !isLargeText ? <View style={disabledStyle}>{tile}</View> : null}
       <View style={styles.body}>
         <View style={isStacked ? styles.stack : styles.columns}>
           <View style={!isStacked && [styles.text, { flexBasis }]}>
@@ -59,6 +61,7 @@ export function RowContent({
               variant="rowTitle"
               color={isDestructive ? 'error' : 'onSurface'}
               numberOfLines={isLargeText ? undefined : MAX_TITLE_LINE_COUNT}
+              style={disabledStyle}
             >
               {title}
             </Text>
@@ -72,7 +75,7 @@ export function RowContent({
         </View>
         {tags ? <TagRow>{tags}</TagRow> : null}
       </View>
-      {accessory}
+      {accessory ? <View style={disabledStyle}>{accessory}</View> : null}
     </View>
   );
 }
