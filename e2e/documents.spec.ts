@@ -121,6 +121,16 @@ test('converts a HEIC photo without a MIME type to a viewable JPEG', async ({
   expect(await readQuadrantColors(page, await saveCopy(page))).toBe('RGBW');
 });
 
+test('opens a photo that was added offline', async ({ server, openUnlockedPage }) => {
+  const page = await openUnlockedPage(await createTestAccount(server));
+  await page.context().setOffline(true);
+  await addFiles(page, [createTestFile('PAN card.jpg', await readFixture('quadrants.jpg'))]);
+
+  await openViewer(page, 'PAN card.jpg');
+
+  await expect(page.getByRole('img', { name: 'PAN card.jpg' })).toBeVisible();
+});
+
 test("opens a bank's PDF after a wrong password and then the right one", async ({
   server,
   openUnlockedPage,

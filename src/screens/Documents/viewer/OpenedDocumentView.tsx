@@ -11,9 +11,11 @@ import { useDependencies } from '../../../store/appContext';
 import { type AppTheme, spacing, useThemedStyles } from '../../../theme';
 import { PageSkeleton } from './PageSkeleton';
 import { PasswordPrompt } from './PasswordPrompt';
+import { StaticImage } from './StaticImage';
 import { type PagePosition, ViewerToolbar } from './ViewerToolbar';
 
-const ZoomableImage = lazy(() => import('./ZoomableImage'));
+// The import rejects in a browser that went offline before it showed its first photo.
+const ZoomableImage = lazy(() => import('./ZoomableImage').catch(() => ({ default: StaticImage })));
 
 interface OpenedDocumentViewProps {
   document: DocumentSummary;

@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_ZOOM, MIN_ZOOM } from '../../../domain/documents/zoomLevels';
 
-interface ZoomableImageProps {
+export interface ZoomableImageProps {
   uri: string;
   label: string;
   zoom: number;
