@@ -1,7 +1,13 @@
 import { createTestPdf } from '../../testing/documentFactory';
 import { createTestFile, openFileChooser, readFixture } from '../support/documentActions';
 import { createNamedAccount, createSampleFamily } from './support/sampleAccounts';
-import { closeDialog, pressButton, revealText, selectTab } from './support/screenActions';
+import {
+  closeDialog,
+  pressButton,
+  revealText,
+  selectTab,
+  stallOperation,
+} from './support/screenActions';
 import { test } from './support/screenTest';
 
 test('a first document', async ({ server, openUnlockedPage, inspectScreen }) => {
@@ -23,8 +29,10 @@ test('a first document', async ({ server, openUnlockedPage, inspectScreen }) => 
   await revealText(page, 'Waiting to upload');
   await inspectScreen(page, 'documents/upload-offline');
 
-  await page.context().setOffline(false);
   await pressButton(page, /^Statement\.pdf/);
+  await inspectScreen(page, 'documents/detail-offline');
+
+  await page.context().setOffline(false);
   await pressButton(page, /^Open$/);
   await revealText(page, 'This PDF has a password');
   await inspectScreen(page, 'documents/viewer-password');
@@ -35,9 +43,17 @@ test('the family’s documents', async ({ server, openUnlockedPage, inspectScree
   await selectTab(page, 'Documents');
   await inspectScreen(page, 'documents/list');
 
+  await page.getByRole('searchbox').fill('passport');
+  await inspectScreen(page, 'documents/no-results');
+
+  await pressButton(page, /^Clear$/);
   await pressButton(page, 'My will');
   await inspectScreen(page, 'documents/detail');
 
+  await pressButton(page, 'Attach to a record');
+  await inspectScreen(page, 'documents/attach-sheet');
+
+  await closeDialog(page);
   await pressButton(page, /^Edit/);
   await inspectScreen(page, 'documents/edit-sheet');
 
@@ -54,7 +70,14 @@ test('the family’s documents', async ({ server, openUnlockedPage, inspectScree
   await inspectScreen(page, 'documents/viewer-offline');
 
   await page.goBack();
+  await stallOperation(page, 'downloadDocumentChunk');
   await page.context().setOffline(false);
+  await pressButton(page, /^Open$/);
+  await revealText(page, 'Opening…');
+  await inspectScreen(page, 'documents/viewer-loading');
+
+  await pressButton(page, 'Cancel');
+  await page.unrouteAll();
   await pressButton(page, /^Open$/);
   await page.locator('canvas').first().waitFor();
   await inspectScreen(page, 'documents/viewer');

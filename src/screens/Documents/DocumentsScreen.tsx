@@ -92,15 +92,20 @@ export function DocumentsScreen() {
             <DocumentNotices unreadableCount={vault?.unreadableCount ?? 0} />
             {documents.length > 0 && (
               <View style={styles.controls}>
-                <DocumentsSummary
-                  documents={documents}
-                  attachedCount={documents.filter(entry => getItemTitles(entry).length > 0).length}
-                />
                 <SearchField
                   value={query}
                   onChangeText={setQuery}
                   placeholder={t('documents.list.search')}
                 />
+                {/* The results need the summary's space while the keyboard is open. */}
+                {query === '' && (
+                  <DocumentsSummary
+                    documents={documents}
+                    attachedCount={
+                      documents.filter(entry => getItemTitles(entry).length > 0).length
+                    }
+                  />
+                )}
                 <LabelFilter documents={documents} value={label} onChange={setLabel} />
               </View>
             )}

@@ -17,7 +17,10 @@ export function DocumentsSummary({ documents, attachedCount }: DocumentsSummaryP
       statistics={[
         { label: t('documents.list.statDocuments'), value: String(documents.length) },
         { label: t('documents.list.statAttached'), value: String(attachedCount) },
-        { label: t('documents.list.statSpace'), value: formatFileSize(totalBytes) },
+        {
+          label: t('documents.list.statSpace'),
+          value: t('documents.list.spaceUsed', { size: formatFileSize(totalBytes) }),
+        },
       ]}
     >
       <Text variant="title" color="onBrand">

@@ -50,7 +50,12 @@ export function AttachedItemsSection({ document, isOwner }: AttachedItemsSection
           />
         ))}
         {attachedItems.length === 0 && (
-          <ListRow icon="paperclip" title={t('documents.detail.attach')} onPress={openSheet} />
+          <ListRow
+            icon="paperclip"
+            title={t('documents.detail.attach')}
+            subtitle={t('documents.detail.attachExample')}
+            onPress={openSheet}
+          />
         )}
       </CardGroup>
       <LinkSheet

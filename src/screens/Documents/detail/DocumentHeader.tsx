@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Tag, TagRow, Text } from '../../../components';
 import { formatLocalDate } from '../../../domain/calendarDate';
 import type { VaultDocument } from '../../../domain/vaultContent';
+import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import { useDocumentStore } from '../../../store/documentStore';
 import { useLanguage } from '../../../store/preferencesStore';
 import { spacing } from '../../../theme';
@@ -14,15 +15,16 @@ export function DocumentHeader({ document }: { document: VaultDocument }) {
   const { t } = useTranslation();
   const date = formatLocalDate(document.created_at, useLanguage());
   const isAvailableOffline = useDocumentStore(state => state.offlineDocumentIds.has(document.id));
+  const isStacked = useIsNarrowLayout();
   return (
-    <Card style={styles.card}>
+    <Card style={!isStacked && styles.row}>
       <DocumentThumbnail document={document} size={72} />
-      <View style={styles.text}>
+      <View style={[styles.text, !isStacked && styles.fill]}>
         <Text variant="header" isHeading>
           {document.payload.file_name}
         </Text>
         <Text variant="caption" color="onSurfaceVariant">
-          {`${formatFileSummary(t, document)} · ${t('documents.detail.addedOn', { date })}`}
+          {`${formatFileSummary(t, document)}\n${t('documents.detail.addedOn', { date })}`}
         </Text>
         {isAvailableOffline && (
           <TagRow>
@@ -39,6 +41,7 @@ export function DocumentHeader({ document }: { document: VaultDocument }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { gap: spacing.xs },
+  fill: { flex: 1 },
 });

@@ -8,11 +8,9 @@ import {
   Button,
   ButtonRow,
   Chip,
-  ChipRow,
   ConfirmDialog,
   ErrorNotice,
   showToast,
-  Text,
   TextField,
 } from '../../../components';
 import {
@@ -25,6 +23,7 @@ import {
 import { DOCUMENT_LABELS, type VaultDocument } from '../../../domain/vaultContent';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDocumentActions } from '../../../store/documentStore';
+import { ChipField } from '../../Vault/editor/ChipField';
 import { LABEL_APPEARANCES } from '../components/documentAppearance';
 
 interface EditDocumentSheetProps {
@@ -95,12 +94,11 @@ export function EditDocumentSheet({ document, onDismissed }: EditDocumentSheetPr
           />
         )}
       />
-      <Text variant="label">{t('documents.detail.label')}</Text>
       <Controller
         control={control}
         name="label"
         render={({ field }) => (
-          <ChipRow isWrapped>
+          <ChipField label={t('documents.detail.label')}>
             {DOCUMENT_LABELS.map(option => (
               <Chip
                 key={option}
@@ -110,7 +108,7 @@ export function EditDocumentSheet({ document, onDismissed }: EditDocumentSheetPr
                 onPress={() => field.onChange(field.value === option ? null : option)}
               />
             ))}
-          </ChipRow>
+          </ChipField>
         )}
       />
       <Controller

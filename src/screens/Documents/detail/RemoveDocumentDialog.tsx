@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, showToast } from '../../../components';
+import { SOFT_DELETE_RETENTION_DAYS } from '../../../domain/limits';
 import type { VaultDocument } from '../../../domain/vaultContent';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDocumentActions, useDocumentStore } from '../../../store/documentStore';
@@ -42,7 +43,7 @@ export function RemoveDocumentDialog({
       }
     : {
         title: t('documents.delete.title', { name }),
-        message: t('documents.delete.message'),
+        message: t('vault.detail.deleteMessage', { dayCount: SOFT_DELETE_RETENTION_DAYS }),
         confirmLabel: t('common.delete'),
       };
   return (

@@ -16,17 +16,22 @@ interface UploadCardProps {
 export function UploadCard({ document, upload, onCancel }: UploadCardProps) {
   const { t } = useTranslation();
   const retry = useAsyncAction(useDocumentActions().retryUpload);
-  return (
-    <>
-      {upload.phase === 'queued' && (
+  const cancelLabel = t('documents.upload.cancel');
+
+  switch (upload.phase) {
+    case 'queued':
+      return (
         <Notice
           tone="warning"
           icon="cloud-upload-outline"
           title={t('documents.upload.queued')}
           message={t('documents.upload.queuedMessage')}
+          action={{ label: cancelLabel, onPress: onCancel }}
         />
-      )}
-      {upload.phase === 'uploading' && (
+      );
+
+    case 'uploading':
+      return (
         <Card>
           <Text variant="rowTitle" isTabular>
             {t('documents.upload.uploading', { percent: Math.round(upload.progress * 100) })}
@@ -35,20 +40,24 @@ export function UploadCard({ document, upload, onCancel }: UploadCardProps) {
             value={upload.progress}
             label={t('documents.upload.progressLabel', { name: document.payload.file_name })}
           />
+          <Button isCompact variant="tonal" label={cancelLabel} onPress={onCancel} />
         </Card>
-      )}
-      {upload.phase === 'refused' && (
-        <Notice
-          tone="error"
-          title={t('documents.upload.refused')}
-          message={t('documents.upload.refusedMessage', {
-            reason: getErrorCodeMessage(t, upload.errorCode),
-          })}
-          action={{ label: t('common.retry'), onPress: () => retry.run(document.id) }}
-        />
-      )}
-      <ErrorNotice message={retry.errorMessage} />
-      <Button isCompact variant="text" label={t('documents.upload.cancel')} onPress={onCancel} />
-    </>
-  );
+      );
+
+    case 'refused':
+      return (
+        <>
+          <Notice
+            tone="error"
+            title={t('documents.upload.refused')}
+            message={t('documents.upload.refusedMessage', {
+              reason: getErrorCodeMessage(t, upload.errorCode),
+            })}
+            action={{ label: t('common.retry'), onPress: () => retry.run(document.id) }}
+          />
+          <ErrorNotice message={retry.errorMessage} />
+          <Button isCompact variant="tonal" label={cancelLabel} onPress={onCancel} />
+        </>
+      );
+  }
 }

@@ -37,7 +37,7 @@ interface LinkSheetProps extends PropsWithChildren {
   onDismissed?: () => void;
 }
 
-/** Chooses the items of a document, or the documents of an item. */
+/** Chooses the items of a document, or the documents of an item. Linked ones come first. */
 export function LinkSheet({
   searchPlaceholder,
   options,
@@ -50,7 +50,11 @@ export function LinkSheet({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [changes, setChanges] = useState<LinkChanges>({});
-  const matches = filterByQuery(options, query, option => [option.title, option.subtitle]);
+  const sortedOptions = [
+    ...options.filter(({ id }) => linkedIds.includes(id)),
+    ...options.filter(({ id }) => !linkedIds.includes(id)),
+  ];
+  const matches = filterByQuery(sortedOptions, query, option => [option.title, option.subtitle]);
 
   const save = useAsyncAction(async () => {
     if (Object.keys(changes).length > 0) {

@@ -39,7 +39,7 @@ export function DocumentViewer({ document, openFile }: DocumentViewerProps) {
               </Text>
               <ProgressBar value={openState.progress} label={t('documents.viewer.progressLabel')} />
               <Button
-                variant="text"
+                variant="tonal"
                 label={t('common.cancel')}
                 onPress={() => navigation.goBack()}
               />

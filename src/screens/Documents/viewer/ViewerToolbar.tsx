@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '../../../components';
 import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from '../../../domain/documents/zoomLevels';
-import { spacing } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../theme';
 
 export interface PagePosition {
   pageNumber: number;
@@ -21,16 +21,30 @@ export function ViewerToolbar({ page, zoom, onZoomChange }: ViewerToolbarProps) 
   const { t } = useTranslation();
   return (
     <View style={styles.toolbar}>
-      <Text variant="label" isTabular aria-live="polite" style={styles.page}>
-        {page && t('documents.viewer.page', { ...page })}
-      </Text>
+      {page && (
+        <Text
+          variant="label"
+          isTabular
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.page}
+        >
+          {t('documents.viewer.page', { ...page })}
+        </Text>
+      )}
       <IconButton
         icon="magnify-minus-outline"
         label={t('documents.viewer.zoomOut')}
         isDisabled={zoom <= MIN_ZOOM}
         onPress={() => onZoomChange(Math.max(MIN_ZOOM, zoom - ZOOM_STEP))}
       />
-      <Text variant="label" isTabular align="center" style={styles.zoom}>
+      <Text
+        variant="label"
+        isTabular
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.zoom}
+      >
         {`${Math.round(zoom * 100)}%`}
       </Text>
       <IconButton
@@ -44,7 +58,12 @@ export function ViewerToolbar({ page, zoom, onZoomChange }: ViewerToolbarProps) 
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   page: { flex: 1 },
   zoom: { minWidth: 48 },
 });
