@@ -30,8 +30,7 @@ function GroupHeader({ group: { categoryId, items } }: { group: ItemGroup }) {
   );
 }
 
-/** Memoised because each search keystroke creates new entries, mostly for the same items. */
-const OwnItemRow = memo(function OwnItemRow({ item }: { item: VaultItem }) {
+function OwnItemRow({ item }: { item: VaultItem }) {
   const navigation = useNavigation();
   const selectedId = useSelectedDetailId();
   const loans = listSecuredLoans(useVaultItems(item.vault_id)?.items ?? [], item.id);
@@ -52,7 +51,10 @@ const OwnItemRow = memo(function OwnItemRow({ item }: { item: VaultItem }) {
       onPress={() => navigation.navigate('ItemDetail', { vaultId: item.vault_id, itemId: item.id })}
     />
   );
-});
+}
+
+/** Each search keystroke creates new entries, mostly for the same items. */
+const MemoizedOwnItemRow = memo(OwnItemRow);
 
 /** An earlier version may still open, so the row leads to the item's history. */
 function OwnUnreadableRow({ item }: { item: UnreadableItem }) {
@@ -79,7 +81,7 @@ export function ListEntryView({ entry }: { entry: ListEntry }) {
   return (
     <CardRow isFirst={isFirst} isLast={isLast}>
       {isReadable(item) ? (
-        <OwnItemRow item={item} />
+        <MemoizedOwnItemRow item={item} />
       ) : (
         <OwnUnreadableRow key={item.id} item={item} />
       )}
