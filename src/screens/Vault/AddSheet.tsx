@@ -13,6 +13,9 @@ import { GROUP_TONES } from './components/CategoryIcon';
 import { KindTabs } from './components/KindTabs';
 import { getCategoryName } from './text/categoryText';
 
+/** Liabilities have three tiles, and entitlements have the longest labels. */
+const MAX_COLUMN_COUNTS: Record<ItemKind, number> = { asset: 4, liability: 3, entitlement: 3 };
+
 interface AddSheetProps {
   isVisible: boolean;
   onClose: () => void;
@@ -67,6 +70,7 @@ export function AddSheet({ isVisible, onClose, initialKind = 'asset' }: AddSheet
               label={t(`categories.templates.${id}.title`)}
               icon={icon}
               tone={GROUP_TONES.entitlement}
+              maxColumnCount={MAX_COLUMN_COUNTS.entitlement}
               onPress={() => openEditor('other', id)}
             />
           ))}
@@ -80,6 +84,7 @@ export function AddSheet({ isVisible, onClose, initialKind = 'asset' }: AddSheet
             }
             icon={definition.icon}
             tone={GROUP_TONES[definition.group]}
+            maxColumnCount={MAX_COLUMN_COUNTS[kind]}
             onPress={() => openEditor(definition.category, getInitialSubtype(definition))}
           />
         ))}

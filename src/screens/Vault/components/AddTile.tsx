@@ -6,19 +6,19 @@ import { radii, spacing, type Tone } from '../../../theme';
 
 /** The window width that a column needs, at normal text size, for its longest word. */
 const MIN_COLUMN_WIDTH = 90;
-const MAX_COLUMN_COUNT = 4;
 
 interface AddTileProps {
   label: string;
   icon: IconName;
   tone: Tone;
+  maxColumnCount: number;
   onPress: () => void;
 }
 
-export function AddTile({ label, icon, tone, onPress }: AddTileProps) {
+export function AddTile({ label, icon, tone, maxColumnCount, onPress }: AddTileProps) {
   const { width, fontScale } = useWindowDimensions();
   const fittingColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
-  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
+  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingColumnCount));
   return (
     <Touchable
       onPress={onPress}
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
     borderRadius: radii.input,
   },
 });

@@ -15,7 +15,7 @@ export function LoadingVaultState({ hasHeroCard = true }: { hasHeroCard?: boolea
       <ErrorNotice message={errorCode && getErrorCodeMessage(t, errorCode)} onRetry={requestSync} />
       {hasHeroCard && (
         <>
-          <Skeleton height={176} radius={radii.sheet} />
+          <Skeleton height={224} radius={radii.sheet} />
           <Skeleton height={44} radius={radii.input} />
         </>
       )}

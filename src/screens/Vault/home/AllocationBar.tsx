@@ -71,11 +71,17 @@ export function AllocationBar({ totals, onPress }: { totals: VaultTotals; onPres
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: spacing.sm },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
   bar: { flexDirection: 'row', gap: 3 },
   segment: { minWidth: 6, height: 6, borderRadius: radii.pill },
   legendRow: { flexDirection: 'row', alignItems: 'center' },
   legend: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 2 },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  swatch: { width: 7, height: 7, borderRadius: radii.pill },
+  // `minWidth` aligns the entries in two columns.
+  legendEntry: { minWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  swatch: { width: 8, height: 8, borderRadius: radii.pill },
 });

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountText, HeroCard, Icon, Pill, Text, Touchable } from '../../../components';
+import { AmountText, HeroCard, InlineIcon, Pill, Text, Touchable } from '../../../components';
 import { computeVaultTotals } from '../../../domain/items/totals';
 import type { VaultItem } from '../../../domain/vaultContent';
 import { usePreferenceActions, usePreferences } from '../../../store/preferencesStore';
@@ -31,7 +31,12 @@ function TitleRow() {
         <Text variant="label" color="onBrand">
           {title}
         </Text>
-        <Icon name={isHidden ? 'eye-off-outline' : 'eye-outline'} color="onBrand" size={18} />
+        <InlineIcon
+          name={isHidden ? 'eye-off-outline' : 'eye-outline'}
+          color="onBrand"
+          size={18}
+          textVariant="label"
+        />
       </Touchable>
       <Pill
         isOnBrand
@@ -75,7 +80,7 @@ export function TotalsCard({ items, ownerName }: { items: VaultItem[]; ownerName
         <AllocationBar totals={totals} onPress={() => setIsSheetVisible(true)} />
       ) : (
         <View style={styles.promise}>
-          <Icon name="lock-outline" color="onBrandMuted" size={16} />
+          <InlineIcon name="lock-outline" color="onBrandMuted" size={16} textVariant="caption" />
           <Text variant="caption" color="onBrandMuted" style={styles.promiseText}>
             {t('common.privacyPromise')}
           </Text>
@@ -94,7 +99,8 @@ export function TotalsCard({ items, ownerName }: { items: VaultItem[]; ownerName
 const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // A wrapped pill goes above the title, which keeps the title next to its amount.
+    flexWrap: 'wrap-reverse',
     justifyContent: 'space-between',
     marginVertical: -spacing.sm,
   },
@@ -104,6 +110,6 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
   },
-  promise: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  promise: { flexDirection: 'row', gap: spacing.sm },
   promiseText: { flex: 1 },
 });
