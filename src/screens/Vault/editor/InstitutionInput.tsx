@@ -9,6 +9,7 @@ import {
   suggestInstitutions,
 } from '../../../domain/items/institutions';
 import { joinParts } from '../../../domain/text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing } from '../../../theme';
 import { useFormInput } from './useFormInput';
 
@@ -17,9 +18,10 @@ interface InstitutionInputProps {
   autoFocus: boolean;
 }
 
-/** Free text, with one line of suggestions that stays in view above the keyboard. */
+/** Free text with suggestions. At normal text size they take one line, to stay above the keyboard. */
 export function InstitutionInput({ definition, autoFocus }: InstitutionInputProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const label = t(`categories.types.${definition.id}.institution`);
   const input = useFormInput({ name: 'institution', label, nextName: 'title' });
   const [chosenSuggestion, setChosenSuggestion] = useState<InstitutionSuggestion>();
@@ -44,7 +46,7 @@ export function InstitutionInput({ definition, autoFocus }: InstitutionInputProp
         autoCorrect={false}
       />
       {suggestions.length > 0 && !isComplete && (
-        <ChipRow>
+        <ChipRow isWrapped={isLargeText}>
           {suggestions.map(suggestion => (
             <Chip
               key={suggestion.name}
@@ -59,5 +61,5 @@ export function InstitutionInput({ definition, autoFocus }: InstitutionInputProp
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
+  field: { gap: spacing.sm },
 });

@@ -23,6 +23,7 @@ export function MoreDetailsSection({
     <>
       <CardGroup>
         <ListRow
+          icon="text-box-plus-outline"
           title={t('vault.editor.moreDetails')}
           subtitle={t('vault.editor.moreDetailsHint')}
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}

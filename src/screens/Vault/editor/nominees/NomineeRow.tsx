@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '../../../../components';
 import type { ItemFormValues } from '../../../../domain/items/form/formValues';
@@ -11,6 +11,9 @@ import { formatNomineeShare } from '../../text/nomineeText';
 import { type NomineeActions, NomineeDetails } from './NomineeDetails';
 import { ShareInput } from './ShareInput';
 
+/** At normal text size. With less width beside the share, the share wraps below the name. */
+const MIN_NAME_WIDTH = 130;
+
 interface NomineeRowProps extends NomineeActions {
   index: number;
   isSuccessive: boolean;
@@ -19,6 +22,7 @@ interface NomineeRowProps extends NomineeActions {
 
 export function NomineeRow({ index, isSuccessive, isShareInvalid, ...actions }: NomineeRowProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { control, getValues } = useFormContext<ItemFormValues>();
   const path = `nominees.${index}` as const;
   const [name, relation] = useWatch({ control, name: [`${path}.name`, `${path}.relation`] });
@@ -42,7 +46,7 @@ export function NomineeRow({ index, isSuccessive, isShareInvalid, ...actions }: 
           aria-label={joinParts([t('vault.nominees.editDetails', { name: displayName }), relation])}
           aria-expanded={isExpanded}
           onPress={() => setExpandedAtSubmitCount(isExpanded ? null : submitCount)}
-          style={styles.toggle}
+          style={[styles.toggle, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} />
           <View style={styles.text}>
@@ -72,13 +76,16 @@ export function NomineeRow({ index, isSuccessive, isShareInvalid, ...actions }: 
 const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
   toggle: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -43,7 +43,7 @@ export function NomineeSuggestions({ vaultId, excludedNames, onAdd }: NomineeSug
           />
         ))}
       <Button
-        variant="text"
+        variant="tonal"
         isCompact
         icon="account-plus-outline"
         label={t('vault.nominees.add')}

@@ -1,5 +1,6 @@
 import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { CardGroup, FieldError, Notice, Section, SwitchRow, Text } from '../../../../components';
 import type { NominationRule } from '../../../../domain/items/categories/categoryTypes';
@@ -19,6 +20,7 @@ import {
 } from '../../../../domain/items/nominees';
 import { MAX_NOMINEES_PER_ITEM } from '../../../../domain/limits';
 import { useLanguage } from '../../../../store/preferencesStore';
+import { spacing } from '../../../../theme';
 import { NomineeRow } from './NomineeRow';
 import { NomineeSuggestions } from './NomineeSuggestions';
 
@@ -68,7 +70,7 @@ export function NomineesSection({ rule, vaultId }: { rule: NominationRule; vault
       action={fields.length > 1 && !isSuccessive ? splitAction : undefined}
     >
       {fields.length === 0 ? (
-        <Text variant="caption" color="onSurfaceVariant">
+        <Text variant="caption" color="onSurfaceVariant" style={styles.hint}>
           {t('vault.nominees.emptyHint')}
         </Text>
       ) : (
@@ -86,16 +88,6 @@ export function NomineesSection({ rule, vaultId }: { rule: NominationRule; vault
         </CardGroup>
       )}
       <FieldError message={errorCode && t(`vault.errors.${errorCode}`, { total })} />
-      {rule.mode === 'choice' && fields.length > 1 && (
-        <CardGroup>
-          <SwitchRow
-            title={t('vault.nominees.successive')}
-            subtitle={t('vault.nominees.successiveHint')}
-            value={isSuccessive}
-            onChange={value => setValue('is_successive_nomination', value, { shouldDirty: true })}
-          />
-        </CardGroup>
-      )}
       {rule.maxCount !== null && fields.length > rule.maxCount && (
         <Notice
           tone="warning"
@@ -111,6 +103,20 @@ export function NomineesSection({ rule, vaultId }: { rule: NominationRule; vault
       ) : (
         <Notice message={t('vault.nominees.limitReached', { maxCount: MAX_NOMINEES_PER_ITEM })} />
       )}
+      {rule.mode === 'choice' && fields.length > 1 && (
+        <CardGroup>
+          <SwitchRow
+            title={t('vault.nominees.successive')}
+            subtitle={t('vault.nominees.successiveHint')}
+            value={isSuccessive}
+            onChange={value => setValue('is_successive_nomination', value, { shouldDirty: true })}
+          />
+        </CardGroup>
+      )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.xs },
+});
