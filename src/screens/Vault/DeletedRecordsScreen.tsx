@@ -6,6 +6,7 @@ import {
   EmptyState,
   ListRow,
   ListScreen,
+  Screen,
   SectionHeader,
   showErrorToast,
   showToast,
@@ -67,9 +68,23 @@ export function DeletedRecordsScreen() {
     .filter(({ dayCount }) => dayCount > 0)
     .sort((first, second) => (second.item.deleted_at ?? now) - (first.item.deleted_at ?? now));
   const documentRows = useDeletedDocuments(vaultId);
-  const isEmpty = rows.length === 0 && documentRows.length === 0;
   const retention = { dayCount: SOFT_DELETE_RETENTION_DAYS };
 
+  if (rows.length === 0 && documentRows.length === 0) {
+    return (
+      <Screen onRefresh={syncNow} title={t('vault.deleted.title')}>
+        {isLoading ? (
+          <SkeletonList />
+        ) : (
+          <EmptyState
+            illustration="bin"
+            title={t('vault.deleted.emptyTitle')}
+            message={t('vault.deleted.emptyMessage', retention)}
+          />
+        )}
+      </Screen>
+    );
+  }
   return (
     <ListScreen
       onRefresh={syncNow}
@@ -84,25 +99,8 @@ export function DeletedRecordsScreen() {
           </CardRow>
         </>
       )}
-      listHeader={
-        !isEmpty && (
-          <Text color="onSurfaceVariant">{t('vault.deleted.explanation', retention)}</Text>
-        )
-      }
+      listHeader={<Text color="onSurfaceVariant">{t('vault.deleted.explanation', retention)}</Text>}
       listFooter={documentRows.length > 0 && <DeletedDocumentsSection rows={documentRows} />}
-      listEmpty={
-        isLoading ? (
-          <SkeletonList />
-        ) : (
-          isEmpty && (
-            <EmptyState
-              illustration="bin"
-              title={t('vault.deleted.emptyTitle')}
-              message={t('vault.deleted.emptyMessage', retention)}
-            />
-          )
-        )
-      }
     />
   );
 }

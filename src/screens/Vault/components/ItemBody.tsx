@@ -8,7 +8,7 @@ import { MASKED_AMOUNT } from '../../../domain/money';
 import type { ItemContent } from '../../../domain/vaultContent';
 import { usePreferences } from '../../../store/preferencesStore';
 import { type DisplayContext, listFieldValues } from '../text/displayFields';
-import { describeNominee, formatNomineeShare } from '../text/nomineeText';
+import { formatNomineeShare, listNomineeLines } from '../text/nomineeText';
 import { FieldValueRow } from './FieldValueRow';
 import { ItemHeaderCard } from './ItemHeaderCard';
 
@@ -17,7 +17,7 @@ interface ItemBodyProps {
   context: DisplayContext;
 }
 
-function NomineeSection({ item, context: { t, language, today } }: ItemBodyProps) {
+export function NomineeSection({ item, context: { t, language, today } }: ItemBodyProps) {
   const { nominees, is_successive_nomination } = item.payload;
   if (nominees.length === 0) {
     return (
@@ -37,7 +37,7 @@ function NomineeSection({ item, context: { t, language, today } }: ItemBodyProps
             key={index}
             leading={<Avatar name={nominee.name} />}
             title={nominee.name}
-            subtitle={describeNominee(t, nominee, language, today)}
+            subtitle={listNomineeLines(t, nominee, language, today).join('\n')}
             value={formatNomineeShare(t, nominee.share_pct, index, is_successive_nomination)}
           />
         ))}

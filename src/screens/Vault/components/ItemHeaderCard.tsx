@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AmountText, Card, Tag, TagRow, Text } from '../../../components';
 import { getCategoryDefinition } from '../../../domain/items/categories';
 import type { ItemContent } from '../../../domain/vaultContent';
-import { spacing } from '../../../theme';
 import type { DisplayField } from '../text/displayFields';
-import { CategoryIcon } from './CategoryIcon';
+import { ItemTitleRow } from './ItemTitleRow';
 
 interface ItemHeaderCardProps {
   item: ItemContent & { is_unsynced?: boolean };
@@ -26,17 +25,7 @@ export function ItemHeaderCard({ item, headline, valuationDate }: ItemHeaderCard
 
   return (
     <Card>
-      <View style={styles.titleRow}>
-        <CategoryIcon item={item} />
-        <View style={styles.titleText}>
-          <Text variant="header" isHeading selectable>
-            {item.payload.title}
-          </Text>
-          <Text color="onSurfaceVariant" selectable>
-            {institutionText}
-          </Text>
-        </View>
-      </View>
+      <ItemTitleRow item={item} title={item.payload.title} subtitle={institutionText} />
       {headline && (
         <View>
           <Text color="onSurfaceVariant">{headline.label}</Text>
@@ -56,8 +45,3 @@ export function ItemHeaderCard({ item, headline, valuationDate }: ItemHeaderCard
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titleText: { flex: 1 },
-});

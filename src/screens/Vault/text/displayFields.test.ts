@@ -43,7 +43,7 @@ it('shows the later nominees of a successive nomination as alternates', () => {
   const content = createTestItemContent({ payload: { nominees, is_successive_nomination: true } });
 
   expect(findField(content, 'nominees')?.text).toBe(
-    'Arjun · 100% · Husband\nDiya · Alternate 1 · minor · guardian Lata',
+    'Arjun · 100% · Husband\nDiya · Alternate 1 · Minor · Guardian: Lata',
   );
 });
 

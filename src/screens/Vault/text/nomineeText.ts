@@ -18,20 +18,29 @@ export function formatNomineeShare(
     : `${sharePercent}%`;
 }
 
-/** Such as "Daughter · minor · born 4 May 2015 · guardian Arjun". */
+/** Such as "Daughter · Born 4 May 2015" and "Minor · Guardian: Arjun". Omits an empty line. */
+export function listNomineeLines(
+  t: TFunction,
+  nominee: Nominee,
+  language: Language,
+  today: CalendarDate,
+): string[] {
+  const { relation, date_of_birth, guardian_name } = nominee;
+  const birthText =
+    date_of_birth &&
+    t('vault.nominees.bornOn', { date: formatCalendarDate(date_of_birth, language) });
+  const guardianText = guardian_name && t('vault.nominees.guardianNamed', { name: guardian_name });
+  return [
+    joinParts([relation, birthText]),
+    isMinor(nominee, today) ? joinParts([t('vault.nominees.minor'), guardianText]) : '',
+  ].filter(line => line !== '');
+}
+
 export function describeNominee(
   t: TFunction,
   nominee: Nominee,
   language: Language,
   today: CalendarDate,
 ): string {
-  const { relation, date_of_birth, guardian_name } = nominee;
-  const isNomineeMinor = isMinor(nominee, today);
-  return joinParts([
-    relation,
-    isNomineeMinor && t('vault.nominees.minor'),
-    date_of_birth &&
-      t('vault.nominees.bornOn', { date: formatCalendarDate(date_of_birth, language) }),
-    isNomineeMinor && guardian_name && t('vault.nominees.guardianNamed', { name: guardian_name }),
-  ]);
+  return joinParts(listNomineeLines(t, nominee, language, today));
 }
