@@ -1,30 +1,17 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../components';
+import { getCategoryDefinition } from '../../domain/items/categories';
 import type { ItemContent } from '../../domain/vaultContent';
-import { spacing } from '../../theme';
-import { CategoryIcon } from '../Vault/components/CategoryIcon';
+import { ItemTitleRow } from '../Vault/components/ItemTitleRow';
+import { getCategoryName } from '../Vault/text/categoryText';
 
-/** The title is empty for a redacted or unreadable item. */
-export function ItemHeading({ content, caption }: { content: ItemContent; caption: string }) {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.row}>
-      <CategoryIcon item={content} />
-      <View style={styles.text}>
-        <Text variant="header" isHeading>
-          {content.payload.title || t('sync.untitled')}
-        </Text>
-        <Text variant="caption" color="onSurfaceVariant">
-          {caption}
-        </Text>
-      </View>
-    </View>
-  );
+/** Falls back to the category name, because a redacted or unreadable item has an empty title. */
+export function getDisplayTitle(t: TFunction, content: ItemContent): string {
+  return content.payload.title || getCategoryName(t, getCategoryDefinition(content).id);
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
-});
+export function ItemHeading({ content, caption }: { content: ItemContent; caption: string }) {
+  const { t } = useTranslation();
+  return <ItemTitleRow item={content} title={getDisplayTitle(t, content)} subtitle={caption} />;
+}

@@ -7,7 +7,7 @@ import { createEmptyContent } from '../../domain/itemChanges';
 import { getErrorCodeMessage } from '../../i18n/errorMessages';
 import type { FailedMutation } from '../../services/vault/vaultTypes';
 import { useOwnVaultId, useVaultItem } from '../../store/vaultStore';
-import { ItemHeading } from './ItemHeading';
+import { getDisplayTitle, ItemHeading } from './ItemHeading';
 import { TypedFields } from './TypedFields';
 import { useChangeLabels } from './useChangeLabels';
 import { useMutationSettlement } from './useMutationSettlement';
@@ -96,9 +96,7 @@ export function RefusalCard({ refusal, onSettled }: { refusal: Refusal; onSettle
         isDestructive
         icon="trash-can-outline"
         title={t('sync.refusal.discardTitle')}
-        message={t('sync.refusal.discardMessage', {
-          title: localContent.payload.title || t('sync.untitled'),
-        })}
+        message={t('sync.refusal.discardMessage', { title: getDisplayTitle(t, localContent) })}
         confirmLabel={t('sync.refusal.discard')}
         onConfirm={discardChange}
         onCancel={() => setIsConfirming(false)}

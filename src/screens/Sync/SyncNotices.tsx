@@ -19,6 +19,7 @@ function FailedMutationsNotice() {
   return (
     <Notice
       tone="warning"
+      icon="sync-alert"
       title={t('sync.notice.failedTitle', { count: failedCount })}
       message={t('sync.notice.failedMessage')}
       onPress={() => navigation.navigate('FailedMutations')}

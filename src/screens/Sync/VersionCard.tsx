@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar, Button, Card, Tag, Text } from '../../components';
 import type { ItemVersion } from '../../services/vault/vaultTypes';
@@ -10,6 +10,8 @@ import { type FieldDifference, listFieldDifferences } from './fieldDifferences';
 import { useChangeLabels } from './useChangeLabels';
 
 const MAX_VALUE_LINE_COUNT = 3;
+/** At normal text size. With less width, the tag or button wraps below the author. */
+const MIN_AUTHOR_WIDTH = 90;
 
 function FieldChange({ difference: { label, left, right } }: { difference: FieldDifference }) {
   const { t } = useTranslation();
@@ -59,6 +61,7 @@ function VersionChanges({
 
 export function VersionCard({ version, previousVersion, isCurrent, onRestore }: VersionCardProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const getPersonName = usePersonName();
   const { getAuthorName, formatTime } = useChangeLabels();
   const authorName = getAuthorName(version.updated_by);
@@ -67,7 +70,7 @@ export function VersionCard({ version, previousVersion, isCurrent, onRestore }: 
     <Card>
       <View style={styles.header}>
         <Avatar name={getPersonName(version.updated_by) ?? authorName} size={40} />
-        <View style={styles.author}>
+        <View style={[styles.author, { flexBasis: MIN_AUTHOR_WIDTH * fontScale }]}>
           <Text variant="rowTitle">{authorName}</Text>
           <Text variant="caption" color="onSurfaceVariant">
             {time}
@@ -92,5 +95,5 @@ export function VersionCard({ version, previousVersion, isCurrent, onRestore }: 
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  author: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  author: { flexGrow: 1, flexShrink: 1 },
 });
