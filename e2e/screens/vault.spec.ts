@@ -28,7 +28,7 @@ test('a first record', async ({ server, openUnlockedPage, inspectScreen }) => {
   await addNominee(page, 'Diya Sharma', 'Daughter');
   await fillTextboxes(page, { 'Share of Arjun Sharma': '60', 'Share of Diya Sharma': '30' });
   await pressButton(page, /^Save$/);
-  await revealText(page, 'Add nominee');
+  await revealText(page, 'Shares must total');
   await inspectScreen(page, 'vault/editor-error');
 
   await pressButton(page, 'Cancel');
