@@ -32,6 +32,7 @@ test('every route, loaded by its URL in Hindi at 320 px', async ({
     await forgotPinButton.waitFor();
     await page.keyboard.type(TEST_PIN);
     await expect(page).toHaveTitle(new RegExp(`^${t(`navigation.pages.${routeName}`)} · `));
+    await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
     await inspectScreen(page, `extremes/${routeName}`);
   }
 });
