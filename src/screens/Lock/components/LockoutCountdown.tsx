@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../../../components';
-import { radii, spacing, useThemedStyles, type AppTheme } from '../../../theme';
+import { MAX_BAR_FONT_SCALE, radii, spacing, useThemedStyles, type AppTheme } from '../../../theme';
 
 function formatWait(t: TFunction, totalSeconds: number): string {
   if (totalSeconds <= 60) {
@@ -27,7 +27,14 @@ export function LockoutCountdown({ remainingSeconds }: { remainingSeconds: numbe
       <Text color="onBrandMuted" variant="bodyLarge" align="center">
         {t('account.lockout.tryAgainIn')}
       </Text>
-      <Text role="timer" variant="amount" color="onBrand" align="center" isTabular>
+      <Text
+        role="timer"
+        variant="amount"
+        color="onBrand"
+        align="center"
+        isTabular
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {formatWait(t, remainingSeconds)}
       </Text>
       <Text color="onBrandMuted" align="center">

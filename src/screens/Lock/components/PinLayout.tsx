@@ -14,14 +14,26 @@ import { Button, GradientBackground, IconButton, Illustration, Text } from '../.
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { PIN_LENGTH } from '../../../domain/pinPolicy';
 import { useDependencies } from '../../../store/appContext';
-import { spacing, useAppTheme } from '../../../theme';
+import {
+  type AppTheme,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  useAppTheme,
+  useThemedStyles,
+} from '../../../theme';
 import { useHardwareKeys } from '../hooks/useHardwareKeys';
 import { PinDots } from './PinDots';
 import { type PadAction, PinPad } from './PinPad';
 
-/** Below these window heights the layout drops the illustration, then shrinks the keys. */
-const ILLUSTRATION_MIN_HEIGHT = 740;
-const LARGE_KEY_MIN_HEIGHT = 640;
+/** The layout's height with large keys and no illustration, at a font scale of 1. */
+const BASE_HEIGHT = 600;
+/** What a font scale of 2 adds to `BASE_HEIGHT`. */
+const TEXT_GROWTH_HEIGHT = 230;
+const MIN_ILLUSTRATION_SIZE = 72;
+const MAX_ILLUSTRATION_SIZE = 132;
+/** Two lines of an error. It is reserved, so that the keys do not move when the error clears. */
+const STATUS_HEIGHT = 48;
 
 interface PinLayoutProps {
   title: string;
@@ -43,9 +55,12 @@ export function PinLayout(props: PinLayoutProps) {
   const { pin, isBusy, errorMessage, onRetry, onBack, padReplacement } = props;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const styles = useThemedStyles(createStyles);
   const { haptics } = useDependencies();
   const insets = useSafeAreaInsets();
-  const height = useWindowDimensions().height - insets.top - insets.bottom;
+  const { height, fontScale } = useWindowDimensions();
+  const requiredHeight = BASE_HEIGHT + TEXT_GROWTH_HEIGHT * (fontScale - 1);
+  const spareHeight = height - insets.top - insets.bottom - requiredHeight;
   useAnnouncement(errorMessage);
 
   function changePin(nextPin: string) {
@@ -68,42 +83,6 @@ export function PinLayout(props: PinLayoutProps) {
     >
       <StatusBar barStyle="light-content" />
       <GradientBackground variant="lock" />
-      <ScrollView contentContainerStyle={styles.content}>
-        {height >= ILLUSTRATION_MIN_HEIGHT && <Illustration name="trunk" size={132} isOnBrand />}
-        <View style={styles.titles}>
-          <Text
-            variant="display"
-            color="onBrand"
-            align="center"
-            isHeading
-            style={onBack && styles.besideBackButton}
-          >
-            {props.title}
-          </Text>
-          <Text variant="bodyLarge" color="onBrandMuted" align="center">
-            {props.message}
-          </Text>
-        </View>
-        <PinDots digitCount={pin.length} isRefused={errorMessage !== null && !onRetry} />
-        <View style={styles.status}>
-          {isBusy && <ActivityIndicator aria-label={t('common.loading')} color={colors.onBrand} />}
-          {errorMessage !== null && (
-            <Text role="alert" variant="label" color="brandError" align="center">
-              {errorMessage}
-            </Text>
-          )}
-          {onRetry && <Button variant="onBrand" label={t('common.retry')} onPress={onRetry} />}
-        </View>
-        {padReplacement ?? (
-          <PinPad
-            keySize={height >= LARGE_KEY_MIN_HEIGHT ? 72 : 58}
-            onDigit={appendDigit}
-            onBackspace={removeDigit}
-            extraKey={props.extraKey}
-          />
-        )}
-        <View style={styles.footer}>{props.footer}</View>
-      </ScrollView>
       {onBack && (
         <View style={[styles.backButton, { top: insets.top + spacing.md }]}>
           <IconButton
@@ -115,16 +94,73 @@ export function PinLayout(props: PinLayoutProps) {
           />
         </View>
       )}
+      <ScrollView contentContainerStyle={styles.content}>
+        {spareHeight >= MIN_ILLUSTRATION_SIZE && (
+          <Illustration
+            name="trunk"
+            size={Math.min(spareHeight, MAX_ILLUSTRATION_SIZE)}
+            isOnBrand
+          />
+        )}
+        <View style={styles.titles}>
+          <Text
+            variant="display"
+            color="onBrand"
+            align="center"
+            isHeading
+            style={onBack && styles.besideBackButton}
+          >
+            {props.title}
+          </Text>
+          {!padReplacement && (
+            <Text variant="bodyLarge" color="onBrandMuted" align="center">
+              {props.message}
+            </Text>
+          )}
+        </View>
+        <PinDots digitCount={pin.length} isRefused={errorMessage !== null && !onRetry} />
+        <View style={[styles.status, { minHeight: STATUS_HEIGHT * fontScale }]}>
+          {isBusy && <ActivityIndicator aria-label={t('common.loading')} color={colors.onBrand} />}
+          {errorMessage !== null && (
+            <Text role="alert" variant="label" color="brandError" align="center">
+              {errorMessage}
+            </Text>
+          )}
+          {onRetry && <Button variant="onBrand" label={t('common.retry')} onPress={onRetry} />}
+        </View>
+        {padReplacement ?? (
+          <PinPad
+            keySize={spareHeight >= 0 ? 72 : 58}
+            onDigit={appendDigit}
+            onBackspace={removeDigit}
+            extraKey={props.extraKey}
+          />
+        )}
+        <View style={styles.footer}>{props.footer}</View>
+      </ScrollView>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, outlineWidth: 0 },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
-  titles: { gap: spacing.xs, maxWidth: 360, marginTop: spacing.sm, marginBottom: spacing.xxl },
-  besideBackButton: { paddingHorizontal: spacing.xxxl },
-  status: { justifyContent: 'center', maxWidth: 340, minHeight: 48, paddingVertical: spacing.md },
-  footer: { minHeight: 44, marginTop: spacing.md },
-  backButton: { position: 'absolute', left: spacing.lg },
-});
+const createStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    screen: { flex: 1, outlineWidth: 0 },
+    content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+    titles: {
+      gap: spacing.xs,
+      width: '100%',
+      maxWidth: 360,
+      marginTop: spacing.sm,
+      marginBottom: spacing.xxl,
+    },
+    besideBackButton: { paddingHorizontal: MIN_TOUCH_SIZE + spacing.xs },
+    status: { justifyContent: 'center', maxWidth: 340, paddingVertical: spacing.xs },
+    footer: { minHeight: MIN_TOUCH_SIZE, marginTop: spacing.md },
+    backButton: {
+      position: 'absolute',
+      left: spacing.lg,
+      zIndex: 1,
+      borderRadius: radii.input,
+      backgroundColor: colors.brandOverlay,
+    },
+  });
