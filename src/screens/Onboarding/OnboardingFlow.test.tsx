@@ -69,6 +69,12 @@ describe('OnboardingFlow', () => {
     expect(screen.getByLabelText('Recovery phrase')).toHaveProp('value', 'legal winner ');
   });
 
+  it('names a misspelt word before the phrase is submitted', async () => {
+    await openRestoreStep();
+    await typeText('Recovery phrase', 'legal winner thnak ye');
+    expect(screen.getByText(/Word 3, “thnak”, isn’t a recovery word/)).toBeOnTheScreen();
+  });
+
   it('keeps the typed phrase while an expired ticket is renewed', async () => {
     const { restoreAccount, verifyCode } = await openRestoreStep();
     restoreAccount.mockRejectedValueOnce(new AppError('sign_in_expired', 'Expired'));

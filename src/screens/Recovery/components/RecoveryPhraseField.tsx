@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipRow, Text, TextField } from '../../../components';
 import {
@@ -26,11 +26,24 @@ interface RecoveryPhraseFieldProps {
 export function RecoveryPhraseField({ value, onChangeText, error }: RecoveryPhraseFieldProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const { fontScale } = useWindowDimensions();
   const words = splitRecoveryWords(value);
   const prefix = TRAILING_WORD.exec(value)?.[0].toLowerCase() ?? '';
   const suggestions = suggestRecoveryWords(prefix, MAX_SUGGESTION_COUNT);
   // The word being typed is not a mistake while it can still be completed.
   const finishedWords = suggestions.length > 0 && error === null ? words.slice(0, -1) : words;
+
+  /** The keyboard covers the grid, so the field also names the first misspelt word. */
+  function getSpellingError(): string | null {
+    const separatedWords = splitRecoveryWords(value.replace(TRAILING_WORD, ''));
+    const index = separatedWords.findIndex(word => !isRecoveryWord(word));
+    return index === -1
+      ? null
+      : t('account.phrase.errors.unknown_word', {
+          position: index + 1,
+          word: separatedWords[index],
+        });
+  }
 
   function completeWord(word: string) {
     onChangeText(value.replace(TRAILING_WORD, `${word} `));
@@ -40,7 +53,7 @@ export function RecoveryPhraseField({ value, onChangeText, error }: RecoveryPhra
   return (
     <View style={styles.container}>
       {/* Suggestions sit above the field, where the keyboard cannot cover them. */}
-      <View style={styles.suggestions}>
+      <View style={[styles.suggestions, { minHeight: MIN_TOUCH_SIZE * fontScale }]}>
         {suggestions.length === 0 ? (
           <Text color="onSurfaceVariant">{t('account.phrase.entryHint')}</Text>
         ) : (
@@ -59,7 +72,7 @@ export function RecoveryPhraseField({ value, onChangeText, error }: RecoveryPhra
         label={t('account.phrase.title')}
         placeholder={t('account.phrase.placeholder')}
         hint={t('account.phrase.wordCount', { typed: words.length, total: RECOVERY_WORD_COUNT })}
-        error={error}
+        error={error ?? getSpellingError()}
         value={value}
         onChangeText={onChangeText}
       />
@@ -73,5 +86,5 @@ export function RecoveryPhraseField({ value, onChangeText, error }: RecoveryPhra
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  suggestions: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  suggestions: { justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, Text } from '../../../components';
 import { RECOVERY_WORD_COUNT } from '../../../domain/recoveryWords';
@@ -8,17 +8,24 @@ import { useDependencies } from '../../../store/appContext';
 import { radii, spacing, useThemedStyles, type AppTheme } from '../../../theme';
 
 const COLUMN_LENGTH = RECOVERY_WORD_COUNT / 2;
+/** Fits two digits at a font scale of 1. */
+const POSITION_WIDTH = 18;
+/** The window width that fits two 8-letter words side by side at a font scale of 1. */
+const TWO_COLUMN_MIN_WIDTH = 320;
 
 interface RecoveryWordGridProps {
   words: string[];
   invalidWords?: string[];
 }
 
-/** The 24 numbered positions, in two columns. It blocks screenshots while it is mounted. */
+/** The 24 numbered positions, in two columns where they fit. It blocks screenshots while it is mounted. */
 export function RecoveryWordGrid({ words, invalidWords = [] }: RecoveryWordGridProps) {
   const { t } = useTranslation();
   const { screenPrivacy } = useDependencies();
   const styles = useThemedStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < TWO_COLUMN_MIN_WIDTH;
+  const positionStyle = { minWidth: POSITION_WIDTH * fontScale };
   useEffect(() => screenPrivacy.blockScreenshots(), [screenPrivacy]);
 
   function renderWord(index: number) {
@@ -31,7 +38,13 @@ export function RecoveryWordGrid({ words, invalidWords = [] }: RecoveryWordGridP
         role="listitem"
         style={[styles.cell, isInvalid && styles.invalid]}
       >
-        <Text variant="caption" color="onSurfaceVariant" isTabular style={styles.position}>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          align="right"
+          isTabular
+          style={positionStyle}
+        >
           {index + 1}
         </Text>
         <Text variant="button" color={isInvalid ? 'error' : 'onSurface'} style={styles.word}>
@@ -44,9 +57,13 @@ export function RecoveryWordGrid({ words, invalidWords = [] }: RecoveryWordGridP
 
   return (
     <Card style={styles.card}>
-      <View role="list" aria-label={t('account.phrase.wordList')} style={styles.columns}>
+      <View
+        role="list"
+        aria-label={t('account.phrase.wordList')}
+        style={isNarrow ? styles.stack : styles.columns}
+      >
         {[0, COLUMN_LENGTH].map(firstIndex => (
-          <View key={firstIndex} style={styles.column}>
+          <View key={firstIndex} style={[styles.stack, !isNarrow && styles.column]}>
             {Array.from({ length: COLUMN_LENGTH }, (_, offset) => renderWord(firstIndex + offset))}
           </View>
         ))}
@@ -59,7 +76,8 @@ const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     card: { padding: spacing.md },
     columns: { flexDirection: 'row', gap: spacing.sm },
-    column: { flex: 1, gap: spacing.xs },
+    column: { flex: 1 },
+    stack: { gap: spacing.xs },
     cell: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -70,6 +88,5 @@ const createStyles = ({ colors }: AppTheme) =>
       backgroundColor: colors.background,
     },
     invalid: { backgroundColor: colors.errorContainer },
-    position: { minWidth: 18, textAlign: 'right' },
     word: { flex: 1 },
   });
