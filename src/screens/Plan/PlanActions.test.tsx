@@ -6,7 +6,18 @@ import { AppError } from '../../domain/errors';
 import { OfflineContext } from '../../hooks/useIsOffline';
 import { createBillingService } from '../../services/billing/createBillingService';
 import type { BillingOptions } from '../../store/billingStore';
-import { PlanActions } from './PlanActions';
+import { PrimaryPlanAction, SecondaryPlanActions } from './PlanActions';
+import { usePlanRequest } from './usePlanRequest';
+
+function PlanActions({ options }: { options: BillingOptions }) {
+  const request = usePlanRequest(jest.fn());
+  return (
+    <>
+      <SecondaryPlanActions options={options} request={request} />
+      <PrimaryPlanAction options={options} request={request} />
+    </>
+  );
+}
 
 function renderActions({ isOffline = false, hasStore = true } = {}) {
   const storeClient = createFakeStoreClient();
@@ -20,7 +31,7 @@ function renderActions({ isOffline = false, hasStore = true } = {}) {
   };
   renderWithProviders(
     <OfflineContext value={isOffline}>
-      <PlanActions options={options} isSubscribed={false} onComplete={jest.fn()} />
+      <PlanActions options={options} />
     </OfflineContext>,
     { session: { billing } },
   );

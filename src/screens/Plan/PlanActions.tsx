@@ -1,45 +1,52 @@
-import { useState } from 'react';
+import type { TFunction } from 'i18next';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button, ErrorNotice, Notice, Skeleton, Text } from '../../components';
-import { getErrorCode } from '../../domain/errors';
 import { TRIAL_DAYS } from '../../domain/plans';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import {
-  type BillingAction,
-  type BillingOptions,
-  useBillingAction,
-} from '../../store/billingStore';
-import { radii, spacing } from '../../theme';
+import type { BillingAction, BillingOptions } from '../../store/billingStore';
+import { radii } from '../../theme';
+import type { PlanRequest } from './usePlanRequest';
 
 interface PlanActionsProps {
   options: BillingOptions;
-  isSubscribed: boolean;
-  onComplete: (action: BillingAction) => void;
+  request: PlanRequest;
 }
 
-export function PlanActions({ options, isSubscribed, onComplete }: PlanActionsProps) {
+interface RequestButtonProps extends Omit<ComponentProps<typeof Button>, 'onPress'> {
+  action: BillingAction;
+  request: PlanRequest;
+}
+
+function RequestButton({ action, request, ...buttonProps }: RequestButtonProps) {
+  const isLastAction = request.lastAction === action;
+  return (
+    <>
+      <ErrorNotice message={isLastAction ? request.errorMessage : null} />
+      <Button
+        {...buttonProps}
+        isBusy={request.isBusy && isLastAction}
+        isDisabled={request.isBusy && !isLastAction}
+        onPress={() => request.runAction(action)}
+      />
+    </>
+  );
+}
+
+function formatSubscribeLabel(t: TFunction, offer: NonNullable<BillingOptions['offer']>): string {
+  return t(`plan.actions.subscribe.${offer.period}`, { price: offer.priceText });
+}
+
+/** For an account without a subscription: the trial while it is available, then the purchase. */
+export function PrimaryPlanAction({ options, request }: PlanActionsProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const runBillingAction = useBillingAction();
-  const [lastAction, setLastAction] = useState<BillingAction | null>(null);
-  const request = useAsyncAction(async (action: BillingAction) => {
-    setLastAction(action);
-    await runBillingAction(action);
-    onComplete(action);
-  });
   const { status, offer, loadError, reloadOptions } = options;
 
-  function getButtonProps(action: BillingAction) {
-    const isBusy = request.isBusy && lastAction === action;
-    return { isBusy, isDisabled: request.isBusy && !isBusy, onPress: () => request.run(action) };
-  }
-
   if (isOffline) {
-    return <Notice tone="warning" icon="cloud-off-outline" message={t('plan.offline')} />;
+    return <Notice tone="neutral" icon="cloud-off-outline" message={t('plan.offline')} />;
   }
   const loadErrorMessage = loadError === null ? null : getErrorMessage(t, loadError);
   if (loadErrorMessage === null && (status === null || offer === undefined)) {
@@ -47,42 +54,57 @@ export function PlanActions({ options, isSubscribed, onComplete }: PlanActionsPr
   }
 
   const canStartTrial = status?.can_start_trial === true;
-  const isCancelled = getErrorCode(request.error) === 'purchase_cancelled';
   return (
-    <View style={styles.actions}>
+    <>
       <ErrorNotice message={loadErrorMessage} onRetry={reloadOptions} />
-      <ErrorNotice message={isCancelled ? null : request.errorMessage} />
-      {offer === null && !isSubscribed && (
+      {offer === null && (
         <Text variant="caption" color="onSurfaceVariant" align="center">
           {t(canStartTrial ? 'plan.noStoreBeforeTrial' : 'plan.noStore')}
         </Text>
       )}
       {canStartTrial && (
-        <Button
+        <RequestButton
+          action="startTrial"
+          request={request}
           icon="gift-outline"
           label={t('plan.actions.startTrial', { dayCount: TRIAL_DAYS })}
-          {...getButtonProps('startTrial')}
         />
       )}
-      {offer && !isSubscribed && (
-        <Button
-          variant={canStartTrial ? 'tonal' : 'primary'}
-          label={t(`plan.actions.subscribe.${offer.period}`, { price: offer.priceText })}
-          {...getButtonProps('subscribe')}
+      {offer && !canStartTrial && (
+        <RequestButton
+          action="subscribe"
+          request={request}
+          label={formatSubscribeLabel(t, offer)}
         />
       )}
-      {offer && (
-        <Button
-          variant="text"
-          isCompact
-          label={t('plan.actions.restore')}
-          {...getButtonProps('restore')}
-        />
-      )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { gap: spacing.sm },
-});
+/** The store's actions that `PrimaryPlanAction` does not offer. */
+export function SecondaryPlanActions({ options, request }: PlanActionsProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { status, offer } = options;
+  if (isOffline || !offer) {
+    return null;
+  }
+  return (
+    <>
+      {status?.can_start_trial === true && (
+        <RequestButton
+          action="subscribe"
+          request={request}
+          variant="tonal"
+          label={formatSubscribeLabel(t, offer)}
+        />
+      )}
+      <RequestButton
+        action="restore"
+        request={request}
+        variant="text"
+        label={t('plan.actions.restore')}
+      />
+    </>
+  );
+}

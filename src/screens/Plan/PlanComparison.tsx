@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CardGroup, Icon, Section, Text } from '../../components';
 import { PLAN_LIMITS } from '../../domain/plans';
 import { type AppTheme, spacing, useThemedStyles } from '../../theme';
 
 const COMMON_FEATURES = ['otherRecords', 'documents', 'encryption'] as const;
+/** The window width at which a plan's name fits its column at a font scale of 1. */
+const THREE_COLUMN_MIN_WIDTH = 290;
 
 interface ComparisonRowProps {
   label?: string;
@@ -16,13 +18,16 @@ interface ComparisonRowProps {
 
 function ComparisonRow({ label, freeCell, premiumCell }: ComparisonRowProps) {
   const styles = useThemedStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < THREE_COLUMN_MIN_WIDTH;
   return (
-    <View style={styles.row}>
-      <Text variant="body" style={styles.label}>
-        {label}
-      </Text>
-      <View style={styles.cell}>{freeCell}</View>
-      <View style={[styles.cell, styles.premiumCell]}>{premiumCell}</View>
+    <View>
+      {isNarrow && label !== undefined && <Text style={styles.stackedLabel}>{label}</Text>}
+      <View style={styles.row}>
+        {!isNarrow && <Text style={styles.label}>{label}</Text>}
+        <View style={styles.cell}>{freeCell}</View>
+        <View style={[styles.cell, styles.premiumCell]}>{premiumCell}</View>
+      </View>
     </View>
   );
 }
@@ -84,6 +89,12 @@ const createStyles = ({ colors }: AppTheme) =>
       alignSelf: 'center',
       paddingLeft: spacing.lg,
       paddingVertical: spacing.sm,
+    },
+    stackedLabel: {
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+      textAlign: 'center',
+      backgroundColor: colors.background,
     },
     cell: { flex: 3, alignItems: 'center', justifyContent: 'center' },
     premiumCell: { backgroundColor: colors.primaryContainer },

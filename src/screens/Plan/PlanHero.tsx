@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HeroCard, Illustration, Text } from '../../components';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
 import type { PlanSummary } from './usePlanSummary';
 
 export function PlanHero({ summary }: { summary: PlanSummary }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const isPremium = summary.period.name === 'trial' || summary.period.name === 'subscription';
   return (
     <HeroCard>
@@ -22,7 +24,7 @@ export function PlanHero({ summary }: { summary: PlanSummary }) {
             {summary.description}
           </Text>
         </View>
-        <Illustration name={isPremium ? 'premium' : 'key'} size={88} isOnBrand />
+        {!isNarrow && <Illustration name={isPremium ? 'premium' : 'key'} size={88} isOnBrand />}
       </View>
     </HeroCard>
   );

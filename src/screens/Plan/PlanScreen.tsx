@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { CardGroup, ListRow, Notice, Screen, Section, showToast } from '../../components';
+import { CardGroup, ListRow, Notice, Screen, Section, showToast, Skeleton } from '../../components';
 import type { RootScreenProps } from '../../navigation/types';
 import { type BillingAction, useBillingOptions } from '../../store/billingStore';
 import { usePlanUsage } from '../../store/syncStore';
+import { radii } from '../../theme';
 import { LoadingVaultState } from '../Vault/components/LoadingVaultState';
-import { PlanActions } from './PlanActions';
+import { PrimaryPlanAction, SecondaryPlanActions } from './PlanActions';
 import { PlanComparison } from './PlanComparison';
 import { PlanHero } from './PlanHero';
 import { UsageMeters } from './UsageMeters';
+import { usePlanRequest } from './usePlanRequest';
 import { usePlanSummary } from './usePlanSummary';
 
 function LimitNotice({ limit }: { limit: 'assets' | 'shares' }) {
@@ -32,9 +34,9 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>) {
   const { t } = useTranslation();
   const summary = usePlanSummary();
   const options = useBillingOptions();
+  const request = usePlanRequest(handleComplete);
   const { limit, category, template } = route.params ?? {};
   const isSubscribed = summary?.period.name === 'subscription';
-  const hasActions = !isSubscribed || Boolean(options.offer);
 
   function handleComplete(action: BillingAction) {
     showToast(t(`plan.success.${action}`));
@@ -48,23 +50,21 @@ export function PlanScreen({ navigation, route }: RootScreenProps<'Plan'>) {
   if (summary === null) {
     return (
       <Screen title={t('plan.title')}>
-        <LoadingVaultState />
+        <Skeleton height={128} radius={radii.sheet} />
+        <LoadingVaultState hasHeroCard={false} />
       </Screen>
     );
   }
   return (
     <Screen
       title={t('plan.title')}
-      footer={
-        hasActions ? (
-          <PlanActions options={options} isSubscribed={isSubscribed} onComplete={handleComplete} />
-        ) : undefined
-      }
+      footer={isSubscribed ? undefined : <PrimaryPlanAction options={options} request={request} />}
     >
       {(limit === 'assets' || limit === 'shares') && <LimitNotice limit={limit} />}
       <PlanHero summary={summary} />
       <UsageMeters />
       <PlanComparison />
+      <SecondaryPlanActions options={options} request={request} />
       <Section title={t('plan.terms.title')}>
         <CardGroup>
           <ListRow
