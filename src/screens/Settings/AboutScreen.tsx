@@ -37,5 +37,5 @@ export function AboutScreen() {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', paddingBottom: spacing.md },
-  story: { maxWidth: 420, marginTop: spacing.md },
+  story: { maxWidth: 420, marginTop: spacing.md, paddingHorizontal: spacing.md },
 });

@@ -6,6 +6,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAccountActions, useAccountStore } from '../../store/accountStore';
 import { PinPrompt } from '../Lock/IdentityPrompt';
 import { type Fact, FactList } from '../Onboarding/components/FactList';
+import { formatEmail } from '../Sharing/text/shareText';
 
 const CONSEQUENCES: Fact[] = [
   { key: 'vaultErased', icon: 'delete-forever-outline', tone: 'error' },
@@ -19,7 +20,7 @@ const CONFIRMATION_WORD = 'DELETE';
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const { deleteAccount } = useAccountActions();
-  const email = useAccountStore(state => state.profile?.email);
+  const email = useAccountStore(state => state.profile?.email ?? '');
   const isOffline = useIsOffline();
   const [confirmation, setConfirmation] = useState('');
   const [isPinPromptVisible, setIsPinPromptVisible] = useState(false);
@@ -31,7 +32,9 @@ export function DeleteAccountScreen() {
       title={t('account.deletion.title')}
       footer={
         <>
-          {isOffline && <Notice tone="warning" message={t('common.needsConnection')} />}
+          {isOffline && (
+            <Notice tone="neutral" icon="cloud-off-outline" message={t('common.needsConnection')} />
+          )}
           <Button
             variant="danger"
             label={t('account.deletion.submit')}
@@ -44,7 +47,7 @@ export function DeleteAccountScreen() {
       <Notice
         tone="warning"
         title={t('account.deletion.heading')}
-        message={t('account.deletion.message', { email })}
+        message={t('account.deletion.message', { email: formatEmail(email) })}
       />
       <FactList facts={CONSEQUENCES} />
       <TextField

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, BottomSheet, HeroCard, Icon, Text, Touchable } from '../../components';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useProfile } from '../../store/profileStore';
 import { radii, spacing } from '../../theme';
+import { formatEmail } from '../Sharing/text/shareText';
 import { NameForm } from './NameForm';
 
 export function ProfileCard() {
   const { t } = useTranslation();
   const { displayName, email } = useProfile();
+  const isNarrow = useIsNarrowLayout();
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = () => setIsEditing(false);
   return (
@@ -21,16 +24,18 @@ export function ProfileCard() {
       >
         <HeroCard>
           <View style={styles.row}>
-            <Avatar name={displayName} size={56} />
+            {!isNarrow && <Avatar name={displayName} size={56} />}
             <View style={styles.text}>
-              <Text variant="header" color="onBrand" numberOfLines={2}>
-                {displayName}
-              </Text>
-              <Text variant="caption" color="onBrandMuted" numberOfLines={1} ellipsizeMode="middle">
-                {email}
+              <View style={styles.row}>
+                <Text variant="header" color="onBrand" style={styles.text}>
+                  {displayName}
+                </Text>
+                <Icon name="pencil-outline" color="onBrand" size={20} />
+              </View>
+              <Text variant="caption" color="onBrandMuted">
+                {formatEmail(email)}
               </Text>
             </View>
-            <Icon name="pencil-outline" color="onBrand" />
           </View>
         </HeroCard>
       </Touchable>

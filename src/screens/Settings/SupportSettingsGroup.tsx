@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import { CardGroup, ListRow, Section, showToast } from '../../components';
 import { useDependencies } from '../../store/appContext';
+import { formatEmail } from '../Sharing/text/shareText';
 
 export function SupportSettingsGroup() {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function SupportSettingsGroup() {
             icon="email-outline"
             tone="bank"
             title={t('settings.support.feedback')}
-            subtitle={feedbackEmail}
+            subtitle={formatEmail(feedbackEmail)}
             onPress={() => openUrl(`mailto:${feedbackEmail}?subject=${feedbackSubject}`)}
           />
         )}

@@ -5,7 +5,8 @@ import { Illustration, type IllustrationName, Screen, Text } from '../../../comp
 import { spacing } from '../../../theme';
 import type { Onboarding } from '../hooks/useOnboarding';
 
-const ILLUSTRATION_MIN_HEIGHT = 640;
+/** In points at a font scale of 1. */
+const ILLUSTRATION_MIN_HEIGHT = 600;
 
 export interface StepProps {
   onboarding: Onboarding;
@@ -21,12 +22,14 @@ interface StepLayoutProps extends PropsWithChildren {
 }
 
 export function StepLayout({ title, message, illustration, children, ...frame }: StepLayoutProps) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Screen body="form" {...frame}>
       <View style={styles.heading}>
-        {illustration && height >= ILLUSTRATION_MIN_HEIGHT && (
-          <Illustration name={illustration} size={128} />
+        {illustration && height / fontScale >= ILLUSTRATION_MIN_HEIGHT && (
+          <View style={styles.illustration}>
+            <Illustration name={illustration} size={128} />
+          </View>
         )}
         <Text variant="display" align="center" isHeading>
           {title}
@@ -41,5 +44,6 @@ export function StepLayout({ title, message, illustration, children, ...frame }:
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  heading: { gap: spacing.sm, marginBottom: spacing.sm },
+  illustration: { alignItems: 'center' },
 });

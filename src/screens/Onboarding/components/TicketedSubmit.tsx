@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, ErrorNotice } from '../../../components';
 import { getErrorCode, isRetryableError } from '../../../domain/errors';
 import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
+import { formatEmail } from '../../Sharing/text/shareText';
 import { CodeForm } from './CodeForm';
 import type { StepProps } from './StepLayout';
 
@@ -43,7 +44,7 @@ export function TicketedSubmit({ onboarding, label, action, onPress }: TicketedS
       <BottomSheet
         isVisible={isSheetVisible}
         title={t('account.code.title')}
-        subtitle={t('account.code.message', { email: onboarding.draft.email })}
+        subtitle={t('account.code.message', { email: formatEmail(onboarding.draft.email) })}
         onClose={() => setIsSheetVisible(false)}
       >
         <CodeForm onSubmit={handleCodeSubmit} onResend={onboarding.resendCode} />

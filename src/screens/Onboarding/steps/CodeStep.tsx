@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatEmail } from '../../Sharing/text/shareText';
 import { CodeForm } from '../components/CodeForm';
 import { StepLayout, type StepProps } from '../components/StepLayout';
 
@@ -9,7 +10,7 @@ export function CodeStep({ onboarding }: StepProps) {
     <StepLayout
       illustration="mail"
       title={t('account.code.title')}
-      message={t('account.code.message', { email: onboarding.draft.email })}
+      message={t('account.code.message', { email: formatEmail(onboarding.draft.email) })}
       onBack={onboarding.goBack}
     >
       <CodeForm onSubmit={onboarding.submitCode} onResend={onboarding.resendCode} />

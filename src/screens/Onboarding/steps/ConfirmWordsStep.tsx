@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { Button, TextField } from '../../../components';
 import { RECOVERY_WORD_COUNT, splitRecoveryWords } from '../../../domain/recoveryWords';
@@ -23,6 +24,7 @@ export function ConfirmWordsStep({ onboarding }: StepProps) {
   const [wordIndexes] = useState(chooseWordIndexes);
   const [answers, setAnswers] = useState<Record<number, string>>({});
   const [wrongIndexes, setWrongIndexes] = useState<number[]>([]);
+  const inputRefs = useRef<(TextInput | null)[]>([]);
   const registration = useAsyncAction(onboarding.registerAccount);
 
   function handleChange(index: number, text: string) {
@@ -40,6 +42,17 @@ export function ConfirmWordsStep({ onboarding }: StepProps) {
     }
   }
 
+  function getEnterKeyProps(fieldIndex: number) {
+    const focusNextField = () => inputRefs.current[fieldIndex + 1]?.focus();
+    return fieldIndex === CONFIRMED_WORD_COUNT - 1
+      ? ({ enterKeyHint: 'done', onSubmitEditing: handleSubmit } as const)
+      : ({
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: focusNextField,
+        } as const);
+  }
+
   return (
     <StepLayout
       title={t('account.confirmWords.title')}
@@ -54,10 +67,14 @@ export function ConfirmWordsStep({ onboarding }: StepProps) {
         />
       }
     >
-      {wordIndexes.map(index => (
+      {wordIndexes.map((index, fieldIndex) => (
         <TextField
           {...RECOVERY_INPUT_PROPS}
+          {...getEnterKeyProps(fieldIndex)}
           key={index}
+          ref={input => {
+            inputRefs.current[fieldIndex] = input;
+          }}
           label={t('account.confirmWords.label', { position: index + 1 })}
           error={
             wrongIndexes.includes(index)
@@ -66,7 +83,6 @@ export function ConfirmWordsStep({ onboarding }: StepProps) {
           }
           value={answers[index] ?? ''}
           onChangeText={text => handleChange(index, text)}
-          onSubmitEditing={index === Math.max(...wordIndexes) ? handleSubmit : undefined}
         />
       ))}
       <Button

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { SignOutDialog } from '../../Settings/SignOutDialog';
+import { formatEmail } from '../../Sharing/text/shareText';
 import { type Fact, FactList } from '../components/FactList';
 import { StepLayout, type StepProps } from '../components/StepLayout';
 
@@ -21,7 +22,7 @@ export function ForgotPinStep({ onboarding }: StepProps) {
     <StepLayout
       illustration="key"
       title={t('account.forgotPin.title')}
-      message={t('account.forgotPin.message', { email })}
+      message={t('account.forgotPin.message', { email: formatEmail(email) })}
       onBack={onboarding.goBack}
       footer={
         <>

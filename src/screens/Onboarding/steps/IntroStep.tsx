@@ -27,7 +27,8 @@ export function IntroStep({ onboarding }: StepProps) {
   const { updatePreferences } = usePreferenceActions();
   const isAccountDeleted = useAccountStore(state => state.closeReason === 'account_deleted');
   const isAnimated = useAppTheme().animation.scale > 0;
-  const illustrationSize = Math.min(260, useWindowDimensions().height * 0.28);
+  const { height, fontScale } = useWindowDimensions();
+  const illustrationSize = Math.min(260, (height * 0.28) / fontScale);
   const pagerRef = useRef<ScrollView>(null);
   const [slideWidth, setSlideWidth] = useState(0);
   const [slideIndex, setSlideIndex] = useState(0);

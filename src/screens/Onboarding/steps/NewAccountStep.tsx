@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
+import { formatEmail } from '../../Sharing/text/shareText';
 import { type Fact, FactList } from '../components/FactList';
 import { StepLayout, type StepProps } from '../components/StepLayout';
 
@@ -15,7 +16,7 @@ export function NewAccountStep({ onboarding }: StepProps) {
     <StepLayout
       illustration="trunk"
       title={t('account.newAccount.title')}
-      message={t('account.newAccount.message', { email: onboarding.draft.email })}
+      message={t('account.newAccount.message', { email: formatEmail(onboarding.draft.email) })}
       onBack={onboarding.goBack}
       footer={
         <>

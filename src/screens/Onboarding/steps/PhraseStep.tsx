@@ -12,7 +12,11 @@ export function PhraseStep({ onboarding }: StepProps) {
       <Text variant="bodyLarge">{t('account.phrase.writeMessage')}</Text>
       <Notice tone="warning" message={t('account.phrase.lossWarning')} />
       <RecoveryWordGrid words={onboarding.draft.words} />
-      <Notice tone="primary" message={t('account.phrase.secrecyWarning')} />
+      <Notice
+        tone="neutral"
+        icon="shield-lock-outline"
+        message={t('account.phrase.secrecyWarning')}
+      />
       <RecoverySheetButton variant="tonal" account={onboarding.draft} />
       <Text variant="caption" color="onSurfaceVariant" align="center">
         {t('preparedness.recoverySheet.printAtHome')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -22,6 +23,7 @@ export function RestoreStep({ onboarding }: StepProps) {
           variant="text"
           label={t('account.restore.lost')}
           onPress={() => onboarding.pushStep('startAgain')}
+          style={styles.headerAction}
         />
       }
       footer={
@@ -37,3 +39,8 @@ export function RestoreStep({ onboarding }: StepProps) {
     </StepLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // The space beside the Back button on a 320 px screen. A larger label wraps.
+  headerAction: { maxWidth: 228 },
+});
