@@ -41,6 +41,12 @@ test('signing up', async ({ openNewPage, inspectScreen }) => {
 
   await page.keyboard.type(TEST_PIN);
   await revealText(page, 'Enter it again');
+  await page.keyboard.type('000001');
+  await revealText(page, 'The two PINs didn’t match');
+  await inspectScreen(page, 'account/pin-mismatch');
+
+  await page.keyboard.type(TEST_PIN);
+  await revealText(page, 'Enter it again');
   await page.keyboard.type(TEST_PIN);
   await revealText(page, 'Your recovery phrase');
   await inspectScreen(page, 'account/phrase');

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/domain/primitives';
 import { openNewItemEditor } from '../support/itemActions';
 import { addNumberedAssets } from '../support/planActions';
 import { createNamedAccount } from './support/sampleAccounts';
@@ -14,7 +15,15 @@ const ROW_NAMES_BY_STATE = {
 };
 
 test('settings', async ({ server, openUnlockedPage, inspectScreen }) => {
-  const page = await openUnlockedPage(await createNamedAccount(server, 'Meera Sharma'));
+  const owner = await createNamedAccount(server, 'Meera Sharma');
+  const overdueCreatedAt = Date.now() - 400 * DAY_MS;
+  await server.collections.users.doc(owner.userId).update({ created_at: overdueCreatedAt });
+  const page = await openUnlockedPage(owner);
+  await pressButton(page, 'Do you still have your 24 words?');
+  await pressButton(page, 'Check my words');
+  await inspectScreen(page, 'settings/recovery-check-error');
+
+  await page.goBack();
   await selectTab(page, 'Settings');
   await inspectScreen(page, 'settings/home');
 
@@ -49,6 +58,12 @@ test('the plan', async ({ server, openUnlockedPage, inspectScreen }) => {
   await revealText(page, 'Your plan holds 5 assets');
   await inspectScreen(page, 'settings/plan-limit');
 
+  await page.context().setOffline(true);
+  await revealText(page, 'subscribing needs a connection');
+  await revealText(page, 'Your records are always yours');
+  await inspectScreen(page, 'settings/plan-offline');
+
+  await page.context().setOffline(false);
   await page.goBack();
   await pressButton(page, '5 / 5 assets');
   await pressButton(page, 'Start 7-day free trial');
