@@ -15,6 +15,7 @@ import { useIsVaultLoading } from '../../hooks/useIsVaultLoading';
 import type { RootScreenProps } from '../../navigation/types';
 import { useVaultItem } from '../../store/vaultStore';
 import { CategoryIcon } from '../Vault/components/CategoryIcon';
+import { NomineeSection } from '../Vault/components/ItemBody';
 import { ItemPlaceholderScreen } from '../Vault/components/ItemPlaceholderScreen';
 import { useDisplayContext } from '../Vault/hooks/useDisplayContext';
 import { ClaimStepRow } from './claims/ClaimStepRow';
@@ -27,7 +28,6 @@ import {
 } from './claims/claimText';
 import { ContactSection, PapersSection } from './claims/guideSections';
 import { useClaimProgress } from './claims/useClaimProgress';
-import { listNomineeShares } from './summary/summaryText';
 
 function ClaimGuide({ item, initialRoute }: { item: VaultItem; initialRoute?: ClaimRoute }) {
   const context = useDisplayContext(item.vault_id);
@@ -38,7 +38,6 @@ function ClaimGuide({ item, initialRoute }: { item: VaultItem; initialRoute?: Cl
   const claimRoute = routes.find(route => route === selectedRoute) ?? getDefaultClaimRoute(item);
   const { stepIds, counts } = useClaimProgress(item, claimRoute);
   const deadline = findClaimDeadline(item);
-  const nomineeShares = listNomineeShares(t, item.payload).join('\n');
 
   return (
     <Screen title={getGuideTitle(t, item)}>
@@ -86,7 +85,10 @@ function ClaimGuide({ item, initialRoute }: { item: VaultItem; initialRoute?: Cl
       </Section>
       <PapersSection item={item} context={context} claimRoute={claimRoute} />
       {claimRoute === 'nominee' && (
-        <Notice icon="account-outline" title={nomineeShares} message={t('claims.nomineeMeaning')} />
+        <>
+          <NomineeSection item={item} context={context} />
+          <Notice message={t('claims.nomineeMeaning')} />
+        </>
       )}
       <Notice tone="neutral" message={getDisclaimer(t, language)} />
     </Screen>
