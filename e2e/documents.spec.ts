@@ -131,6 +131,47 @@ test('opens a photo that was added offline', async ({ server, openUnlockedPage }
   await expect(page.getByRole('img', { name: 'PAN card.jpg' })).toBeVisible();
 });
 
+test('blames the connection for a HEIC photo that is added offline', async ({
+  server,
+  openUnlockedPage,
+}) => {
+  const page = await openUnlockedPage(await createTestAccount(server));
+  await page.context().setOffline(true);
+
+  await addFiles(page, [createTestFile('PAN card.heic', await readFixture('quadrants.heic'))]);
+
+  await expect(page.getByText('Check your internet and try again')).toBeVisible();
+});
+
+test('asks for a connection to show the first PDF, and shows it on Retry', async ({
+  server,
+  openUnlockedPage,
+}) => {
+  const page = await openUnlockedPage(await createTestAccount(server));
+  await page.context().setOffline(true);
+  await addFiles(page, [createTestFile('Will.pdf', createTestPdf())]);
+  await openViewer(page, 'Will.pdf');
+  await page.getByText('This needs internet the first time').waitFor();
+
+  await page.context().setOffline(false);
+  await getButton(page, 'Retry').click();
+
+  await expect(page.getByText(/^Page 1 of/)).toBeVisible();
+});
+
+test('opens a PDF offline once one has been shown', async ({ server, openUnlockedPage }) => {
+  const page = await openUnlockedPage(await createTestAccount(server));
+  await addFiles(page, [createTestFile('Will.pdf', createTestPdf())]);
+  await openViewer(page, 'Will.pdf');
+  await page.getByText(/^Page 1 of/).waitFor();
+  await getButton(page, 'Close').click();
+
+  await page.context().setOffline(true);
+  await getButton(page, 'Open').click();
+
+  await expect(page.getByText(/^Page 1 of/)).toBeVisible();
+});
+
 test("opens a bank's PDF after a wrong password and then the right one", async ({
   server,
   openUnlockedPage,

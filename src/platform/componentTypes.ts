@@ -15,13 +15,16 @@ export interface CameraCaptureProps {
   onFinish(result: PickResult): void;
 }
 
+/** `viewer_unavailable`: a browser could not download the viewer, which loads on first use. */
+export type ViewerFailure = 'password_required' | 'damaged' | 'viewer_unavailable';
+
 export interface PdfViewerProps {
   uri: string;
   password: string | null;
   /** 1 fits the page's width. */
   zoom: number;
   onPageChange(pageNumber: number, pageCount: number): void;
-  onError(cause: 'password_required' | 'damaged'): void;
+  onError(cause: ViewerFailure): void;
 }
 
 export interface FileDropZoneProps extends PropsWithChildren {

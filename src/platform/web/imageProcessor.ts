@@ -1,3 +1,4 @@
+import { AppError } from '../../domain/errors';
 import type { ImageProcessor } from '../fileTypes';
 
 /** HEIF files start with a box whose type, at bytes 4 to 8, is `ftyp`. */
@@ -14,7 +15,9 @@ async function decodeImage(blob: Blob): Promise<ImageBitmap> {
       throw error;
     }
     // Only Safari decodes HEIC itself. This decoder is 3 MB, so it loads on demand.
-    const { heicTo } = await import('heic-to/csp');
+    const { heicTo } = await import('heic-to/csp').catch(() => {
+      throw new AppError('network_unavailable', 'The HEIC decoder could not be downloaded');
+    });
     return heicTo({ blob, type: 'bitmap' });
   }
 }

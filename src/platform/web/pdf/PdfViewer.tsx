@@ -15,18 +15,24 @@ export function PdfViewer({ uri, password, zoom, onPageChange, onError }: PdfVie
     let loadingTask: PDFDocumentLoadingTask | undefined;
 
     async function loadPages() {
-      const { loadPdf } = await import('./loadPdf');
+      const { getSharedWorker, loadPdf } = await import('./loadPdf');
+      const worker = await getSharedWorker();
       if (!isCurrent) {
         return;
       }
-      loadingTask = loadPdf(uri, password);
+      loadingTask = loadPdf(worker, uri, password);
       const pdf = await loadingTask.promise;
       const pageNumbers = Array.from({ length: pdf.numPages }, (_, index) => index + 1);
       setPages(await Promise.all(pageNumbers.map(pageNumber => pdf.getPage(pageNumber))));
     }
 
     loadPages().catch((error: Error) => {
-      if (isCurrent) {
+      if (!isCurrent) {
+        return;
+      }
+      if (loadingTask === undefined) {
+        reportError('viewer_unavailable');
+      } else {
         reportError(error.name === 'PasswordException' ? 'password_required' : 'damaged');
       }
     });

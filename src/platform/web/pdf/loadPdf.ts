@@ -1,10 +1,7 @@
 // The legacy build carries the polyfills that browsers more than a few months old need.
-import { getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getDocument, PDFWorker } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-GlobalWorkerOptions.workerSrc = new URL(
-  'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
-  import.meta.url,
-).href;
+const WORKER_URL = new URL('pdfjs-dist/legacy/build/pdf.worker.min.mjs', import.meta.url);
 
 /** The decoders that scanned pages need, and the two standard fonts that systems lack. */
 const ASSET_URLS: Record<string, URL> = {
@@ -26,8 +23,29 @@ class BundledAssetFactory {
   }
 }
 
-export function loadPdf(uri: string, password: string | null) {
+/** pdf.js would start a worker for each document, and never retry after one failed to download. */
+function startWorker(): Promise<PDFWorker> {
+  const port = new Worker(WORKER_URL, { type: 'module' });
+  return new Promise((resolve, reject) => {
+    port.addEventListener('message', () => resolve(PDFWorker.create({ port })), { once: true });
+    port.addEventListener('error', () => reject(new Error(`${WORKER_URL.href} failed to load`)));
+  });
+}
+
+let sharedWorker: Promise<PDFWorker> | undefined;
+
+/** The worker lives as long as the page, so only the first document needs a connection. */
+export function getSharedWorker(): Promise<PDFWorker> {
+  sharedWorker ??= startWorker().catch((error: unknown) => {
+    sharedWorker = undefined;
+    throw error;
+  });
+  return sharedWorker;
+}
+
+export function loadPdf(worker: PDFWorker, uri: string, password: string | null) {
   return getDocument({
+    worker,
     url: uri,
     password: password ?? undefined,
     BinaryDataFactory: BundledAssetFactory,

@@ -6,6 +6,7 @@ import { EmptyState, ErrorNotice, IconButton, Screen } from '../../../components
 import { MIN_ZOOM } from '../../../domain/documents/zoomLevels';
 import type { DocumentSummary } from '../../../domain/vaultContent';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { ViewerFailure } from '../../../platform/componentTypes';
 import type { OpenedDocument } from '../../../services/documents/documentTypes';
 import { useDependencies } from '../../../store/appContext';
 import { type AppTheme, spacing, useThemedStyles } from '../../../theme';
@@ -29,7 +30,7 @@ export function OpenedDocumentView({ document, file }: OpenedDocumentViewProps) 
   const [zoom, setZoom] = useState(MIN_ZOOM);
   const [page, setPage] = useState<PagePosition | null>(null);
   const [password, setPassword] = useState<string | null>(null);
-  const [failure, setFailure] = useState<'password_required' | 'damaged' | null>(null);
+  const [failure, setFailure] = useState<ViewerFailure | null>(null);
   const share = useAsyncAction(file.shareFile);
   const title = document.payload.file_name;
 
@@ -81,14 +82,21 @@ export function OpenedDocumentView({ document, file }: OpenedDocumentViewProps) 
       }
       footer={failure === null && <ViewerToolbar page={page} zoom={zoom} onZoomChange={setZoom} />}
     >
-      {failure === 'damaged' ? (
+      {failure === null && <View style={styles.canvas}>{content}</View>}
+      {failure === 'damaged' && (
         <EmptyState
           illustration="documents"
           title={t('documents.viewer.failedTitle')}
           message={t('documents.viewer.damaged')}
         />
-      ) : (
-        <View style={styles.canvas}>{content}</View>
+      )}
+      {failure === 'viewer_unavailable' && (
+        <EmptyState
+          illustration="documents"
+          title={t('documents.viewer.interruptedTitle')}
+          message={t('documents.viewer.viewerUnavailable')}
+          action={{ label: t('common.retry'), icon: 'refresh', onPress: () => setFailure(null) }}
+        />
       )}
     </Screen>
   );
