@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
@@ -28,7 +28,7 @@ import { STATUS_ICONS } from './Notice';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-/** Clears the tab bar with its raised button, and a screen's footer. */
+/** Clears the tab bar with its raised button, and a screen's footer, which grows with the text. */
 const BOTTOM_OFFSET = 92;
 
 interface ToastOptions {
@@ -100,7 +100,8 @@ function Toast({ message, tone = 'success', action }: ToastOptions & { message: 
 /** Replaces the library's full-width banner, which would block touches beside the toast. */
 function ToastContainer({ message }: { message: MessageOptions }) {
   const styles = useThemedStyles(createStyles);
-  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const { fontScale } = useWindowDimensions();
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET * Math.max(1, fontScale);
   return (
     <View style={[styles.container, { marginBottom }]}>
       {message.renderCustomContent?.(message)}
