@@ -45,3 +45,8 @@ export function countCharacters(text: string): number {
 export function joinParts(parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** For display only: a zero-width space lets a long address wrap at its "@", not inside a word. */
+export function formatEmail(email: string): string {
+  return email.replace('@', '\u200b@');
+}

@@ -6,7 +6,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAccountActions, useAccountStore } from '../../store/accountStore';
 import { PinPrompt } from '../Lock/IdentityPrompt';
 import { type Fact, FactList } from '../Onboarding/components/FactList';
-import { formatEmail } from '../Sharing/text/shareText';
+import { formatEmail } from '../../domain/text';
 
 const CONSEQUENCES: Fact[] = [
   { key: 'vaultErased', icon: 'delete-forever-outline', tone: 'error' },

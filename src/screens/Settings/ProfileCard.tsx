@@ -6,8 +6,8 @@ import { Avatar, BottomSheet, HeroCard, Icon, Text, Touchable } from '../../comp
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useProfile } from '../../store/profileStore';
 import { radii, spacing } from '../../theme';
-import { formatEmail } from '../Sharing/text/shareText';
 import { NameForm } from './NameForm';
+import { formatEmail } from '../../domain/text';
 
 export function ProfileCard() {
   const { t } = useTranslation();

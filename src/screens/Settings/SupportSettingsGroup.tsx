@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { CardGroup, ListRow, Section, showToast } from '../../components';
 import { useDependencies } from '../../store/appContext';
-import { formatEmail } from '../Sharing/text/shareText';
+import { formatEmail } from '../../domain/text';
 
 export function SupportSettingsGroup() {
   const { t } = useTranslation();

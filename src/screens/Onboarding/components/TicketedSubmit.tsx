@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, ErrorNotice } from '../../../components';
 import { getErrorCode, isRetryableError } from '../../../domain/errors';
 import { type AsyncAction, useAsyncAction } from '../../../hooks/useAsyncAction';
-import { formatEmail } from '../../Sharing/text/shareText';
 import { CodeForm } from './CodeForm';
 import type { StepProps } from './StepLayout';
+import { formatEmail } from '../../../domain/text';
 
 interface TicketedSubmitProps extends StepProps {
   label: string;

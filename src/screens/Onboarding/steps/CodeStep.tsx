@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatEmail } from '../../Sharing/text/shareText';
 import { CodeForm } from '../components/CodeForm';
 import { StepLayout, type StepProps } from '../components/StepLayout';
+import { formatEmail } from '../../../domain/text';
 
 export function CodeStep({ onboarding }: StepProps) {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { SignOutDialog } from '../../Settings/SignOutDialog';
-import { formatEmail } from '../../Sharing/text/shareText';
 import { type Fact, FactList } from '../components/FactList';
 import { StepLayout, type StepProps } from '../components/StepLayout';
+import { formatEmail } from '../../../domain/text';
 
 const FACTS: Fact[] = [
   { key: 'needWords', icon: 'key-outline' },

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components';
-import { formatEmail } from '../../Sharing/text/shareText';
 import { type Fact, FactList } from '../components/FactList';
 import { StepLayout, type StepProps } from '../components/StepLayout';
+import { formatEmail } from '../../../domain/text';
 
 const FACTS: Fact[] = [
   { key: 'choosePin', icon: 'dialpad' },

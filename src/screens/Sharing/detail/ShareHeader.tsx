@@ -6,7 +6,8 @@ import { useIsNarrowLayout } from '../../../hooks/useIsNarrowLayout';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
 import { spacing } from '../../../theme';
 import { ShareTags, StatusTag } from '../components/ShareTags';
-import { formatEmail, getPeerLabel } from '../text/shareText';
+import { getPeerLabel } from '../text/shareText';
+import { formatEmail } from '../../../domain/text';
 
 export function ShareHeader({ share }: { share: ShareView }) {
   const isStacked = useIsNarrowLayout();

@@ -4,8 +4,9 @@ import { Avatar, CardGroup, ListRow, Notice } from '../../../components';
 import { emailSchema } from '../../../domain/primitives';
 import { useRecordsInScope } from '../hooks/useVaultRecords';
 import { createRecordRows } from '../recordEntries';
-import { formatEmail, formatRecordCounts } from '../text/shareText';
+import { formatRecordCounts } from '../text/shareText';
 import type { ShareDraft } from './shareDraft';
+import { formatEmail } from '../../../domain/text';
 
 /** Says in plain words what the draft gives the person, and what a change takes away. */
 export function ReviewSummary({ draft: { baseShare, email, terms } }: { draft: ShareDraft }) {

@@ -8,11 +8,12 @@ import { InvitationActions } from '../components/InvitationActions';
 import { RecoverySheetOffer } from '../components/RecoverySheetOffer';
 import { ShareCard } from '../components/ShareCard';
 import { groupShares } from '../shareGroups';
-import { describeScope, formatEmail } from '../text/shareText';
+import { describeScope } from '../text/shareText';
 import { EndedShares } from './EndedShares';
 import { NoIncomingShares } from './NoIncomingShares';
 import { OwnerCard } from './OwnerCard';
 import { ShareSection } from './ShareSection';
+import { formatEmail } from '../../../domain/text';
 
 export function IncomingShares() {
   const { t } = useTranslation();

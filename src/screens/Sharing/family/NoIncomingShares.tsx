@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CardGroup, DetailRow, EmptyState, IconButton, showToast, Text } from '../../../components';
 import { useDependencies } from '../../../store/appContext';
 import { useProfile } from '../../../store/profileStore';
-import { formatEmail } from '../text/shareText';
+import { formatEmail } from '../../../domain/text';
 
 /** Shows the signed-in address, since an invitation to any other never arrives. */
 export function NoIncomingShares() {

@@ -2,16 +2,12 @@ import type { TFunction } from 'i18next';
 
 import type { ShareTerms } from '../../../domain/shareRecords';
 import type { ShareView } from '../../../services/sharing/sharingTypes';
+import { formatEmail } from '../../../domain/text';
 
 /** `outgoing` is a share of the own vault. Many texts have one wording for each direction. */
 export type ShareDirection = 'outgoing' | 'incoming';
 
 const MAX_LISTED_TITLE_COUNT = 2;
-
-/** For display only: a zero-width space lets a long address wrap at its "@", not inside a word. */
-export function formatEmail(email: string): string {
-  return email.replace('@', '\u200b@');
-}
 
 export function getPeerLabel(share: ShareView): string {
   return share.peerName ?? formatEmail(share.peerEmail);
