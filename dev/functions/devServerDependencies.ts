@@ -1,18 +1,18 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 
 import type { ServerDependencies } from '../../functions/src/context';
 import { createSmtpMailer } from '../../functions/src/mail/smtpMailer';
 import { fakeReceiptVerifier } from '../billing/fakeReceiptVerifier';
 import type { LocalEnvironment } from '../localEnvironment';
+import { getEmulatorFirestore } from './emulatorFirestore';
 
 export function createDevServerDependencies(
   app: App,
   environment: LocalEnvironment,
 ): ServerDependencies {
   return {
-    firestore: getFirestore(app),
+    firestore: getEmulatorFirestore(app),
     auth: getAuth(app),
     mailer: createSmtpMailer(() => ({
       host: environment.host,
