@@ -59,6 +59,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'server',
       testMatch: ['**/*.server.test.ts'],
+      setupFiles: ['<rootDir>/testing/jest/limitStackTraces.js'],
     },
   ],
 };

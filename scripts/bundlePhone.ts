@@ -47,9 +47,9 @@ function checkBundleSources(bundlePath: string) {
 function compileBytecode(bundlePath: string) {
   const binaryDirectory = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
   const compilerPath = `node_modules/hermes-compiler/hermesc/${binaryDirectory}/hermesc`;
-  execFileSync(compilerPath, ['-emit-binary', '-w', '-out', `${bundlePath}.hbc`, bundlePath], {
-    stdio: 'inherit',
-  });
+  // This bytecode never ships, so it skips the optimiser, which takes most of the time.
+  const options = ['-O0', '-emit-binary', '-w', '-out', `${bundlePath}.hbc`];
+  execFileSync(compilerPath, [...options, bundlePath], { stdio: 'inherit' });
 }
 
 mkdirSync('build/phone', { recursive: true });

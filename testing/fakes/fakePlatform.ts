@@ -1,4 +1,5 @@
 import type { ServiceDependencies } from '../../src/appDependencies';
+import type { CryptoProvider } from '../../src/platform/types';
 import { createWebCryptoProvider } from '../../src/platform/web/cryptoProvider';
 import {
   createManualConnectivity,
@@ -16,6 +17,7 @@ import { createMemoryStorage } from './memoryStorage';
 
 export interface FakePlatformOptions {
   clock?: ManualClock;
+  crypto?: CryptoProvider;
   /** A browser has no key store. */
   kind?: 'phone' | 'browser';
 }
@@ -25,11 +27,12 @@ export type FakePlatform = ReturnType<typeof createFakePlatform>;
 /** One device's adapters, in memory. Only the cryptography is real. */
 export function createFakePlatform({
   clock = createManualClock(),
+  crypto = createWebCryptoProvider(),
   kind = 'phone',
 }: FakePlatformOptions = {}) {
   return {
     config: { appVersion: '1.0.0', storeListingUrl: null, feedbackEmail: null, webAppUrl: null },
-    crypto: createWebCryptoProvider(),
+    crypto,
     storage: createMemoryStorage(),
     keyStore: kind === 'phone' ? createMemoryKeyStore() : null,
     fileStorage: createMemoryFileStorage(),

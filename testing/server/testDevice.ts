@@ -39,7 +39,11 @@ export interface SignedInDevice extends TestDevice, TestLogin {
 
 /** A newly installed app with no account. By default it shares the server's clock. */
 export function createTestDevice(server: TestServer, options: TestDeviceOptions = {}): TestDevice {
-  const platform = createFakePlatform({ clock: server.clock, ...options });
+  const platform = createFakePlatform({
+    clock: server.clock,
+    crypto: server.deviceCrypto,
+    ...options,
+  });
   const api = createInProcessApi(server, { ...options, connectivity: platform.connectivity });
   const dependencies = { ...platform, api, storeClient: createFakeStoreClient() };
 

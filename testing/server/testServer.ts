@@ -13,7 +13,10 @@ import { handlers } from '../../functions/src/handlers';
 import { routeOperation } from '../../functions/src/routeOperation';
 import type { Operation } from '../../src/domain/operations/defineOperation';
 import { convertToJsonValue } from '../../src/domain/operations/transport';
+import type { CryptoProvider } from '../../src/platform/types';
+import { createWebCryptoProvider } from '../../src/platform/web/cryptoProvider';
 import { createFaultInjector, type FaultInjector } from '../fakes/faultInjector';
+import { createLowCostCrypto } from '../fakes/lowCostCrypto';
 import { createManualClock, type ManualClock } from '../fakes/manualClock';
 import { listMissingIndexes } from './queryIndexes';
 
@@ -22,6 +25,8 @@ export interface TestServer {
   dependencies: ServerDependencies;
   collections: ReturnType<typeof getCollections>;
   clock: ManualClock;
+  /** The provider of the devices that connect to this server. */
+  deviceCrypto: CryptoProvider;
   /** Oldest first. */
   sentMail: MailMessage[];
   mailFaults: FaultInjector;
@@ -43,12 +48,14 @@ export interface TestServerOptions {
   /** By default a new project, whose data no other server sees. */
   projectId?: string;
   clock?: ManualClock;
+  deviceCrypto?: CryptoProvider;
 }
 
 export function createTestServer({
   environment = getTestEnvironment(),
   projectId = `demo-${randomUUID().slice(0, 18)}`,
   clock = createManualClock(),
+  deviceCrypto = createWebCryptoProvider(),
 }: TestServerOptions = {}): TestServer {
   // The Admin SDK takes these settings only from the environment.
   process.env.METADATA_SERVER_DETECTION = 'none';
@@ -80,6 +87,7 @@ export function createTestServer({
     dependencies,
     collections: getCollections(dependencies.firestore),
     clock,
+    deviceCrypto,
     sentMail,
     mailFaults,
     async callOperation(callerId, operation, input) {
@@ -103,7 +111,7 @@ export function createTestServer({
  * fails if any of its queries would lack an index in production.
  */
 export function setUpTestServer(options?: TestServerOptions): TestServer {
-  const server = createTestServer(options);
+  const server = createTestServer({ deviceCrypto: createLowCostCrypto(), ...options });
   afterEach(() => server.closeDevices());
   afterAll(async () => {
     await server.closeServer();

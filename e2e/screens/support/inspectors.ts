@@ -1,7 +1,13 @@
 import { join } from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
 
 /** `stateName` is `<area>/<state>`, such as `vault/home-empty`. */
 export type ScreenInspector = (page: Page, stateName: string) => Promise<void>;
@@ -26,13 +32,19 @@ async function waitForLayout(page: Page): Promise<void> {
   }, LAYOUT_FRAME_COUNT);
 }
 
+async function findViolations(page: Page): Promise<axe.Result[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
+  return page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
+  );
+}
+
 /** Reports serious and critical violations without stopping the scenario. */
 export const checkAccessibility: ScreenInspector = async (page, stateName) => {
   await waitForLayout(page);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const violations = await findViolations(page);
   const descriptions = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));

@@ -6,8 +6,9 @@ import {
 } from '../../../testing/server/syncScenarios';
 import { createTestDevice } from '../../../testing/server/testDevice';
 import { setUpTestServer } from '../../../testing/server/testServer';
+import { createWebCryptoProvider } from '../../platform/web/cryptoProvider';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ deviceCrypto: createWebCryptoProvider() });
 
 /** The fixture is a phone's storage as release 1.0 wrote it. Migrate it in code; never regenerate it. */
 async function openVersion1Device() {
