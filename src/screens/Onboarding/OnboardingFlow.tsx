@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { BrandPanel } from './components/BrandPanel';
 import type { StepProps } from './components/StepLayout';
 import { type OnboardingStep, useOnboarding } from './hooks/useOnboarding';
 import { BiometricsStep } from './steps/BiometricsStep';
@@ -30,8 +33,23 @@ const STEP_COMPONENTS: Record<OnboardingStep, ComponentType<StepProps>> = {
   confirmWords: ConfirmWordsStep,
 };
 
+const FULL_WIDTH_STEPS: OnboardingStep[] = ['intro', 'pin'];
+
 export function OnboardingFlow() {
   const onboarding = useOnboarding();
   const Step = STEP_COMPONENTS[onboarding.step];
-  return <Step onboarding={onboarding} />;
+  const hasBrandPanel = useIsWideLayout() && !FULL_WIDTH_STEPS.includes(onboarding.step);
+  return (
+    <View style={styles.row}>
+      {hasBrandPanel && <BrandPanel />}
+      <View style={styles.step}>
+        <Step onboarding={onboarding} />
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  step: { flex: 1 },
+});

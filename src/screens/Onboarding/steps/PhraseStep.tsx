@@ -1,14 +1,26 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Screen, Text } from '../../../components';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { RecoverySheetButton } from '../../Preparedness/print/RecoverySheetButton';
 import { RecoveryWordGrid } from '../../Recovery/components/RecoveryWordGrid';
 import type { StepProps } from '../components/StepLayout';
 
 export function PhraseStep({ onboarding }: StepProps) {
   const { t } = useTranslation();
+  const isWideLayout = useIsWideLayout();
+  const continueButton = (
+    <Button
+      label={t('account.phrase.written')}
+      onPress={() => onboarding.pushStep('confirmWords')}
+    />
+  );
   return (
-    <Screen title={t('account.phrase.writeTitle')} onBack={onboarding.goBack}>
+    <Screen
+      title={t('account.phrase.writeTitle')}
+      onBack={onboarding.goBack}
+      footer={isWideLayout && continueButton}
+    >
       <Text variant="bodyLarge">{t('account.phrase.writeMessage')}</Text>
       <Notice tone="warning" message={t('account.phrase.lossWarning')} />
       <RecoveryWordGrid words={onboarding.draft.words} />
@@ -22,10 +34,7 @@ export function PhraseStep({ onboarding }: StepProps) {
         {t('preparedness.recoverySheet.printAtHome')}
       </Text>
       {/* Not a fixed footer: on a small phone the user has to scroll past all 24 words. */}
-      <Button
-        label={t('account.phrase.written')}
-        onPress={() => onboarding.pushStep('confirmWords')}
-      />
+      {!isWideLayout && continueButton}
     </Screen>
   );
 }
