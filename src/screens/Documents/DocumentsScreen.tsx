@@ -9,6 +9,7 @@ import {
   ListScreen,
   NoResults,
   SearchField,
+  Skeleton,
 } from '../../components';
 import { filterByQuery, sortWillFirst } from '../../domain/documents/documentLists';
 import type { DocumentLabel, VaultDocument } from '../../domain/vaultContent';
@@ -16,7 +17,7 @@ import { useIntakeActions } from '../../store/documentIntakeStore';
 import { useVaultDocuments } from '../../store/documentStore';
 import { useSyncActions } from '../../store/syncStore';
 import { useOwnVaultId, useVaultItems } from '../../store/vaultStore';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { DeletedRecordsLink } from '../Vault/components/DeletedRecordsLink';
 import { LoadingVaultState } from '../Vault/components/LoadingVaultState';
 import { DocumentNotices } from './components/DocumentNotices';
@@ -56,9 +57,6 @@ export function DocumentsScreen() {
   }
 
   function renderEmptyList() {
-    if (vault === undefined) {
-      return <LoadingVaultState />;
-    }
     if (documents.length > 0) {
       return <NoResults onClear={clearFilters} />;
     }
@@ -90,6 +88,13 @@ export function DocumentsScreen() {
         listHeader={
           <>
             <DocumentNotices unreadableCount={vault?.unreadableCount ?? 0} />
+            {vault === undefined && (
+              <View style={styles.controls}>
+                <Skeleton height={52} radius={radii.input} />
+                <Skeleton height={144} radius={radii.sheet} />
+                <LoadingVaultState hasHeroCard={false} />
+              </View>
+            )}
             {documents.length > 0 && (
               <View style={styles.controls}>
                 <SearchField
@@ -118,7 +123,7 @@ export function DocumentsScreen() {
             <DocumentRow document={item} itemTitles={getItemTitles(item)} />
           </CardRow>
         )}
-        listEmpty={renderEmptyList()}
+        listEmpty={vault !== undefined && renderEmptyList()}
         listFooter={Boolean(vault?.deletedDocuments.length) && <DeletedRecordsLink />}
       />
     </DocumentDropZone>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, ErrorNotice, Screen, showToast, Text } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -43,8 +44,13 @@ export function RecoveryCheckScreen({ navigation }: RootScreenProps<'RecoveryChe
         variant="tonal"
         label={t('account.check.lost')}
         onPress={() => navigation.replace('RecoveryPhrase')}
+        style={styles.lostButton}
       />
       <RecoveryPhraseField {...input.fieldProps} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  lostButton: { alignSelf: 'flex-start' },
+});
