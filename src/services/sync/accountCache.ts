@@ -2,7 +2,7 @@ import type { AccountSnapshot } from '../../domain/accountRecords';
 import type { Timestamp } from '../../domain/primitives';
 import type { ShareRecord } from '../../domain/shareRecords';
 import type { SessionContext } from '../session/sessionContext';
-import { openPagedStore } from './pagedStore';
+import { createIdentityCodec, openPagedStore } from './pagedStore';
 
 interface AccountMetadata {
   account: Omit<AccountSnapshot, 'outgoing_shares' | 'incoming_shares'>;
@@ -22,6 +22,7 @@ export async function openAccountCache(context: SessionContext): Promise<Account
   const store = await openPagedStore<AccountMetadata, ShareRecord>(
     context.encryptedStorage,
     'account',
+    createIdentityCodec(),
   );
   const metadata = store.initialMetadata;
   const cachedShares = [...store.initialEntries.values()];

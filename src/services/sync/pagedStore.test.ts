@@ -1,5 +1,5 @@
 import { createTestStorage } from '../../../testing/encryptedStorage';
-import { openPagedStore } from './pagedStore';
+import { createIdentityCodec, openPagedStore } from './pagedStore';
 
 interface Entry {
   id: string;
@@ -17,7 +17,8 @@ function createEntries(count: number): Map<string, Entry> {
 
 async function setUpStore(entryCount: number) {
   const { storage, encryptedStorage } = await createTestStorage();
-  const openStore = () => openPagedStore<string, Entry>(encryptedStorage, 'test');
+  const openStore = () =>
+    openPagedStore<string, Entry>(encryptedStorage, 'test', createIdentityCodec());
   const store = await openStore();
   const entries = createEntries(entryCount);
   await store.writeEntries('first', entries);

@@ -23,6 +23,16 @@ export interface PagedStore<Metadata, Entry extends { id: string }> {
   writeEntries(metadata: Metadata, entries: ReadonlyMap<string, Entry>): Promise<void>;
 }
 
+/** Converts an entry to and from the JSON value that a page holds. */
+interface EntryCodec<Entry, Stored> {
+  encodeEntry: (entry: Entry) => Stored;
+  decodeEntry: (stored: Stored) => Entry;
+}
+
+export function createIdentityCodec<Entry>(): EntryCodec<Entry, Entry> {
+  return { encodeEntry: entry => entry, decodeEntry: stored => stored };
+}
+
 /** Removes from the front of `entries` as many as fit on one page, and at least one. */
 function takePage<Entry>(entries: Entry[]): Entry[] {
   let jsonLength = 0;
@@ -67,16 +77,17 @@ function assignPages<Entry extends { id: string }>(
 }
 
 /** The stored values are `<storeName>/manifest` and `<storeName>/page/<index>`. */
-export async function openPagedStore<Metadata, Entry extends { id: string }>(
+export async function openPagedStore<Metadata, Entry extends { id: string }, Stored = Entry>(
   encryptedStorage: EncryptedStorage,
   storeName: string,
+  { encodeEntry, decodeEntry }: EntryCodec<Entry, Stored>,
 ): Promise<PagedStore<Metadata, Entry>> {
   const manifestName = `${storeName}/manifest`;
   const getPageName = (index: number) => `${storeName}/page/${index}`;
 
   // AES-GCM proves that this app wrote the values, so their schemas check nothing.
   const manifestSchema = z.custom<Manifest<Metadata>>();
-  const pageSchema = z.custom<Entry[]>();
+  const pageSchema = z.custom<Stored[]>();
 
   const manifest = await readIntactValue(encryptedStorage, manifestName, manifestSchema);
   const readPages = await Promise.all(
@@ -84,7 +95,7 @@ export async function openPagedStore<Metadata, Entry extends { id: string }>(
       readIntactValue(encryptedStorage, getPageName(index), pageSchema),
     ),
   );
-  const intactPages = readPages.filter(page => page !== null);
+  const intactPages = readPages.filter(page => page !== null).map(page => page.map(decodeEntry));
   const isIntact = manifest !== null && intactPages.length === readPages.length;
   // After damage no page counts as stored, so the next write replaces them all.
   let storedPages = isIntact ? intactPages : [];
@@ -99,7 +110,7 @@ export async function openPagedStore<Metadata, Entry extends { id: string }>(
       };
       pages.forEach((page, index) => {
         if (page !== storedPages[index]) {
-          values[getPageName(index)] = page;
+          values[getPageName(index)] = page.map(encodeEntry);
         }
       });
       await encryptedStorage.writeValues(values);

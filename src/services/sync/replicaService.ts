@@ -5,7 +5,8 @@ import { createMutex } from '../mutex';
 import type { SessionContext } from '../session/sessionContext';
 import type { VaultAccess } from './recordDecryption';
 import type { ReplicaService, VaultReplica } from './replicaTypes';
-import { openVaultCache, VAULT_STORE_PREFIX, type VaultCache } from './vaultCache';
+import { openVaultCache, type VaultCache } from './vaultCache';
+import { VAULT_STORE_PREFIX } from './vaultPages';
 
 export interface ReplicaSyncSteps {
   pullVault(access: VaultAccess): Promise<void>;

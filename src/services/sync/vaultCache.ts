@@ -5,11 +5,9 @@ import {
 } from '../../domain/operations/syncOperations';
 import { assertSessionOpen, type SessionContext } from '../session/sessionContext';
 import { type CacheEntry, createRemovedEntry, createVaultReplica } from './cacheEntries';
-import { openPagedStore } from './pagedStore';
 import { resolveCacheEntry, type VaultAccess } from './recordDecryption';
 import type { VaultReplica } from './replicaTypes';
-
-export const VAULT_STORE_PREFIX = 'vault/';
+import { openVaultPages } from './vaultPages';
 
 export interface VaultCache {
   /** Null until the first pull. It is the same object until a record changes. */
@@ -79,10 +77,7 @@ export async function openVaultCache(
   context: SessionContext,
   vaultId: string,
 ): Promise<VaultCache> {
-  const store = await openPagedStore<SyncCursor, CacheEntry>(
-    context.encryptedStorage,
-    VAULT_STORE_PREFIX + vaultId,
-  );
+  const store = await openVaultPages(context.encryptedStorage, vaultId);
   let cursor = store.initialMetadata;
   let entries: ReadonlyMap<string, CacheEntry> = store.initialEntries;
   let replica = cursor === null && entries.size === 0 ? null : createVaultReplica(entries.values());
