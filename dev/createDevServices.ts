@@ -5,6 +5,7 @@ import { createFirebaseApi } from '../src/api/firebaseApi';
 import type { AppDependencies } from '../src/appDependencies';
 import type { Connectivity } from '../src/platform/types';
 import { devStoreClient } from './billing/fakeStoreClient';
+import { recordVerifiedCodes } from './controls/verifiedCode';
 import type { LocalEnvironment } from './localEnvironment';
 import { fakeReviewPrompt } from './rating/FakeReviewPrompt';
 
@@ -27,7 +28,7 @@ export function createDevServices(
       feedbackEmail: 'feedback@sandook.test',
       webAppUrl: environment.webUrl,
     },
-    api,
+    api: recordVerifiedCodes(api),
     storeClient: devStoreClient,
     reviewPrompt: fakeReviewPrompt,
   };

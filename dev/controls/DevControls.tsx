@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { useAccountStore } from '../../src/store/accountStore';
 import { BillingControls } from '../billing/BillingControls';
@@ -8,6 +9,7 @@ import type { LocalEnvironment } from '../localEnvironment';
 import { DEV_COLORS, DevButton, DevSection, DevText } from './controlParts';
 import { TestLoginControls } from './TestLoginControls';
 import { useMailedCode } from './useMailedCode';
+import { verifiedCodeStore } from './verifiedCode';
 
 interface DevControlsProps extends PropsWithChildren {
   environment: LocalEnvironment;
@@ -17,13 +19,14 @@ interface DevControlsProps extends PropsWithChildren {
 export function DevControls({ environment, children }: DevControlsProps) {
   const [isOpen, setIsOpen] = useState(false);
   const mailedCode = useMailedCode(environment.inboxUrl);
+  const verifiedCode = useStore(verifiedCodeStore);
   const isOnboarding = useAccountStore(state => state.phase.name === 'onboarding');
   const insets = useSafeAreaInsets();
   const closePanel = () => setIsOpen(false);
 
   return (
     <>
-      {isOnboarding && mailedCode?.isRecent && (
+      {isOnboarding && mailedCode?.isRecent && mailedCode.code !== verifiedCode && (
         <Text style={[styles.codeBanner, { marginTop: insets.top }]}>
           Mailed code: {mailedCode.code}
         </Text>
@@ -71,7 +74,7 @@ const styles = StyleSheet.create({
   tabLabel: { color: DEV_COLORS.text, fontSize: 8, fontWeight: '700', textAlign: 'center' },
   codeBanner: {
     position: 'absolute',
-    // In the header, where it covers no field and no word of the recovery phrase.
+    // In the header, where it covers no field and no keyboard covers it.
     right: 16,
     top: 16,
     paddingHorizontal: 12,
