@@ -1,7 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
-import axe from 'axe-core';
+import type axe from 'axe-core';
 
 declare global {
   interface Window {
@@ -34,7 +35,7 @@ async function waitForLayout(page: Page): Promise<void> {
 
 async function findViolations(page: Page): Promise<axe.Result[]> {
   if (!(await page.evaluate(() => 'axe' in window))) {
-    await page.evaluate(axe.source);
+    await page.evaluate(await readFile(require.resolve('axe-core'), 'utf8'));
   }
   return page.evaluate(
     async () => (await window.axe.run({ resultTypes: ['violations'] })).violations,
