@@ -131,7 +131,7 @@ test('opens a photo that was added offline', async ({ server, openUnlockedPage }
   await expect(page.getByRole('img', { name: 'PAN card.jpg' })).toBeVisible();
 });
 
-test('blames the connection for a HEIC photo that is added offline', async ({
+test('reports a network error for a HEIC photo that is added offline', async ({
   server,
   openUnlockedPage,
 }) => {
